@@ -1,0 +1,1 @@
+export const citations = {} as const;
