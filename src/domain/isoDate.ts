@@ -1,0 +1,51 @@
+/** A calendar date as `YYYY-MM-DD`, without a time zone. String order equals date order. */
+export type IsoDate = string;
+
+/** An instant in ISO 8601 UTC form, as returned by `Date.prototype.toISOString`. */
+export type IsoDateTime = string;
+
+export const MILLISECONDS_PER_DAY = 86_400_000;
+
+const UNIX_EPOCH_WEEKDAY_INDEX = 3;
+
+/** Returns the number of days from 1970-01-01 to `date`. */
+export function toDayNumber(date: IsoDate): number {
+  return Date.parse(date) / MILLISECONDS_PER_DAY;
+}
+
+export function fromDayNumber(dayNumber: number): IsoDate {
+  return new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+}
+
+/** Returns 0 for Monday through 6 for Sunday. */
+export function getWeekdayIndex(dayNumber: number): number {
+  return (dayNumber + UNIX_EPOCH_WEEKDAY_INDEX) % 7;
+}
+
+export function addCalendarDays(date: IsoDate, dayCount: number): IsoDate {
+  return fromDayNumber(toDayNumber(date) + dayCount);
+}
+
+/** Returns `end` minus `start` in days; negative when `end` is earlier. */
+export function countCalendarDays(start: IsoDate, end: IsoDate): number {
+  return toDayNumber(end) - toDayNumber(start);
+}
+
+/** Returns the calendar date of `instant` in the device's time zone. */
+export function toLocalIsoDate(instant: Date): IsoDate {
+  const year = String(instant.getFullYear()).padStart(4, '0');
+  const month = String(instant.getMonth() + 1).padStart(2, '0');
+  const day = String(instant.getDate()).padStart(2, '0');
+  return `${year}-${month}-${day}`;
+}
+
+/** Returns `hour`:00 local time on `date`. The default, noon, exists on every daylight saving transition day. */
+export function toLocalInstant(date: IsoDate, hour = 12): Date {
+  return new Date(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, Number(date.slice(8, 10)), hour);
+}
+
+/** Comparator for ISO dates and ISO instants, earliest first. */
+export function compareDates(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
