@@ -1,0 +1,19 @@
+import { requireNativeModule } from 'expo';
+
+/** Hides records on the system surfaces that the lock screen cannot cover. */
+export interface PrivacyCover {
+  /** While enabled, the app switcher shows none of the app's content. */
+  setEnabled(isEnabled: boolean): Promise<void>;
+  /** Closes an open share sheet, which iOS draws above the lock screen. */
+  dismissShareSheet(): Promise<void>;
+}
+
+/** Implemented in modules/privacy-cover. */
+function getNativeModule(): PrivacyCover {
+  return requireNativeModule<PrivacyCover>('PrivacyCover');
+}
+
+export const devicePrivacyCover: PrivacyCover = {
+  setEnabled: (isEnabled) => getNativeModule().setEnabled(isEnabled),
+  dismissShareSheet: () => getNativeModule().dismissShareSheet(),
+};
