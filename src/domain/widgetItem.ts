@@ -1,0 +1,129 @@
+import type { TFunction } from 'i18next';
+
+import { formatCountdown, getCountdown, getUrgency, isDeadlineEstimated, type Urgency } from './countdown';
+import { formatShortDate, formatWeekdayDate } from './dateFormat';
+import type { DueDate } from './dueDates';
+import { countCalendarDays, type IsoDate } from './isoDate';
+
+/** One date or message as finished text. No field names a site, a standard or a penalty. */
+export interface WidgetItem {
+  label: string;
+  headline: string;
+  detail: string;
+  /** The item in one short line, for the inline widget and the footer of the small one. */
+  summary: string;
+  ringText: string;
+  segmentCount: number;
+  remainingSegmentCount: number;
+  urgency: Urgency;
+  accessibilityLabel: string;
+  url: string;
+}
+
+export type WidgetMessage = 'nothingDue' | 'unreadable' | 'free' | 'ended';
+
+type Ring = Pick<WidgetItem, 'ringText' | 'segmentCount' | 'remainingSegmentCount' | 'urgency'>;
+type Status = Ring & Pick<WidgetItem, 'label' | 'detail' | 'summary'>;
+
+const URL_PREFIX = 'citeclock://';
+const DEFAULT_SEGMENT_COUNT = 15;
+/** More segments than this cannot be told apart at the size of a widget. */
+const MAX_SEGMENT_COUNT = 30;
+
+const MESSAGES: Record<WidgetMessage, { urgency: Urgency; route: string }> = {
+  nothingDue: { urgency: 'normal', route: '/' },
+  unreadable: { urgency: 'soon', route: '/' },
+  free: { urgency: 'normal', route: '/settings/widgets' },
+  ended: { urgency: 'inactive', route: '/' },
+};
+
+function buildCountingRing(remainingDayCount: number, totalDayCount: number, urgency: Urgency): Ring {
+  const segmentCount = Math.min(Math.max(totalDayCount, 1), MAX_SEGMENT_COUNT);
+  return {
+    ringText: String(remainingDayCount),
+    segmentCount,
+    // The due date itself keeps one segment, so that the ring still has its colour.
+    remainingSegmentCount: Math.min(Math.max(remainingDayCount, 1), segmentCount),
+    urgency,
+  };
+}
+
+function buildFullRing(ringText: string, urgency: Urgency): Ring {
+  return {
+    ringText,
+    segmentCount: DEFAULT_SEGMENT_COUNT,
+    remainingSegmentCount: DEFAULT_SEGMENT_COUNT,
+    urgency,
+  };
+}
+
+function formatUpcomingSummary({ kind, date }: DueDate, today: IsoDate, t: TFunction): string {
+  return t(date === today ? 'widgets.summary.today' : 'widgets.summary.upcoming', {
+    kind: t(`widgets.shortKind.${kind}`),
+    date: formatShortDate(date, today),
+  });
+}
+
+function getContestStatus(dueDate: DueDate, today: IsoDate, t: TFunction): Status {
+  const countdown = getCountdown(dueDate.citation, today);
+  const label = t(isDeadlineEstimated(dueDate.citation) ? 'widgets.estimatedContest' : 'dueDateKind.contest');
+  const detail = formatCountdown(countdown, t);
+  if (dueDate.date < today) {
+    return { ...buildFullRing('?', 'inactive'), label, detail, summary: t('widgets.summary.possiblyClosed') };
+  }
+  return {
+    ...buildCountingRing(countdown.remainingDayCount, countdown.totalDayCount, countdown.urgency),
+    label,
+    detail,
+    summary: formatUpcomingSummary(dueDate, today, t),
+  };
+}
+
+function getStatus(dueDate: DueDate, today: IsoDate, t: TFunction): Status {
+  const { kind, date } = dueDate;
+  if (kind === 'contest') return getContestStatus(dueDate, today, t);
+  const dayCount = countCalendarDays(today, date);
+  if (dayCount < 0) {
+    const label = t('widgets.summary.past', { kind: t(`widgets.shortKind.${kind}`) });
+    const detail = t('countdown.daysLate', { count: -dayCount });
+    return { ...buildFullRing('!', 'critical'), label, detail, summary: label };
+  }
+  return {
+    ...buildCountingRing(dayCount, DEFAULT_SEGMENT_COUNT, getUrgency(dayCount)),
+    label: t(`dueDateKind.${kind}`),
+    detail: dayCount === 0 ? t('countdown.due_today') : t('countdown.daysLeft', { count: dayCount }),
+    summary: formatUpcomingSummary(dueDate, today, t),
+  };
+}
+
+function getRoute({ kind, targetId }: DueDate): string {
+  if (kind === 'contest') return `/citation/${targetId}`;
+  return kind === 'abatement' || kind === 'certification' ? `/correction/${targetId}` : `/event/${targetId}`;
+}
+
+export function buildDueDateItem(dueDate: DueDate, today: IsoDate, t: TFunction): WidgetItem {
+  const status = getStatus(dueDate, today, t);
+  const headline = formatWeekdayDate(dueDate.date, today);
+  return {
+    ...status,
+    headline,
+    accessibilityLabel: [status.label, headline, status.detail].join(', '),
+    url: URL_PREFIX + getRoute(dueDate),
+  };
+}
+
+export function buildMessageItem(message: WidgetMessage, t: TFunction): WidgetItem {
+  const { urgency, route } = MESSAGES[message];
+  const label = t('common.appName');
+  const headline = t(`widgets.message.${message}.headline`);
+  const detail = t(`widgets.message.${message}.detail`);
+  return {
+    ...buildFullRing(t(`widgets.message.${message}.ringText`), urgency),
+    label,
+    headline,
+    detail,
+    summary: headline,
+    accessibilityLabel: [label, headline, detail].join(', '),
+    url: URL_PREFIX + route,
+  };
+}
