@@ -1,4 +1,5 @@
 import { requireNativeModule } from 'expo';
+import { Platform } from 'react-native';
 
 /** Hides records on the system surfaces that the lock screen cannot cover. */
 export interface PrivacyCover {
@@ -14,6 +15,9 @@ function getNativeModule(): PrivacyCover {
 }
 
 export const devicePrivacyCover: PrivacyCover = {
-  setEnabled: (isEnabled) => getNativeModule().setEnabled(isEnabled),
-  dismissShareSheet: () => getNativeModule().dismissShareSheet(),
+  setEnabled: async (isEnabled) => getNativeModule().setEnabled(isEnabled),
+  async dismissShareSheet() {
+    // Android's share sheet is a separate activity, which is already closed when the app is active again.
+    if (Platform.OS === 'ios') await getNativeModule().dismissShareSheet();
+  },
 };
