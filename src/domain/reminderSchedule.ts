@@ -15,7 +15,7 @@ import type { Reminder, Settings } from './model';
 import type { Records } from './records';
 import { formatReminderId, REMINDER_TARGET_TYPES, type ReminderKey } from './reminderId';
 import { type DueDateGroup, formatReminderBody, formatReminderTitle } from './reminderText';
-import { addCountedDays } from './workingDays';
+import { addCountedDays, type DayUnit } from './workingDays';
 
 const REMINDER_HOUR = 9;
 
@@ -64,17 +64,35 @@ function groupDueDates(dueDates: readonly DueDate[]): DueDateGroup[] {
 }
 
 /**
- * Returns the lead dates from `earliestFireOn` on, or the due date itself when none remains. The result depends on
- * no history, so an upcoming date has a pending reminder however late it was entered or its leads were changed.
+ * Returns the lead dates from `earliestFireOn` on, or `dueOn` itself when none remains. The result depends on no
+ * history, so an upcoming date has a pending reminder however late it was entered or its leads were changed.
  */
-function listFireDates(dueDate: DueDate, settings: ReminderSettings, earliestFireOn: IsoDate): IsoDate[] {
-  const isContest = dueDate.kind === 'contest';
-  const leadDays = isContest ? settings.contestLeadDays : settings.abatementLeadDays;
-  const unit = isContest ? getDeadlineUnit(dueDate.citation) : 'calendar_days';
+function listFireDates(
+  dueOn: IsoDate,
+  leadDays: number[],
+  unit: DayUnit,
+  earliestFireOn: IsoDate,
+): IsoDate[] {
   const fireDates = leadDays
-    .map((dayCount) => addCountedDays(dueDate.date, -dayCount, unit))
+    .map((dayCount) => addCountedDays(dueOn, -dayCount, unit))
     .filter((fireOn) => fireOn >= earliestFireOn);
-  return fireDates.length > 0 ? fireDates : [dueDate.date];
+  return fireDates.length > 0 ? fireDates : [dueOn];
+}
+
+/** Memoizes `listFireDates`, since thousands of due dates fall on a few hundred days. */
+function createFireDateLookup(
+  settings: ReminderSettings,
+  earliestFireOn: IsoDate,
+): (dueDate: DueDate) => IsoDate[] {
+  const fireDatesByKey = new Map<string, IsoDate[]>();
+  return ({ kind, date, citation }) => {
+    const leadDays = kind === 'contest' ? settings.contestLeadDays : settings.abatementLeadDays;
+    const unit = kind === 'contest' ? getDeadlineUnit(citation) : 'calendar_days';
+    const key = `${kind}|${unit}|${date}`;
+    const fireDates = fireDatesByKey.get(key) ?? listFireDates(date, leadDays, unit, earliestFireOn);
+    fireDatesByKey.set(key, fireDates);
+    return fireDates;
+  };
 }
 
 /** Within one day contest deadlines come first, so that the limit excludes them last. */
@@ -88,12 +106,13 @@ function compareOccurrences(left: Occurrence, right: Occurrence): number {
 
 function listOccurrences({ records, settings, now, retainedKeys = [] }: ScheduleInput): Occurrence[] {
   const earliestFireOn = getEarliestFireDate(now);
+  const getFireDates = createFireDateLookup(settings, earliestFireOn);
   const occurrences: Occurrence[] = retainedKeys
     .filter(({ fireOn }) => fireOn >= earliestFireOn)
     .map((key) => ({ ...key, group: null }));
   for (const group of groupDueDates(listDueDates(records).filter(({ date }) => date >= earliestFireOn))) {
     const [{ kind, citation, targetId, date }] = group;
-    for (const fireOn of listFireDates(group[0], settings, earliestFireOn)) {
+    for (const fireOn of getFireDates(group[0])) {
       occurrences.push({ kind, citationId: citation.id, targetId, dueOn: date, fireOn, group });
     }
   }
