@@ -1,4 +1,8 @@
+import alternativeData from '../../assets/data/reference/alternatives.json';
+import classificationData from '../../assets/data/reference/classifications.json';
+import procedureData from '../../assets/data/reference/procedure.json';
 import standardData from '../../assets/data/reference/standards.json';
+import statePlanData from '../../assets/data/reference/state-plans.json';
 import type { IsoDate } from './isoDate';
 import type { Classification } from './model';
 import { parseSectionNumber } from './standardSection';
@@ -38,7 +42,13 @@ export interface ReferenceArticle {
 }
 
 /** Every article, in reading order within its category. */
-export const REFERENCE_ARTICLES = [...standardData] as readonly ReferenceArticle[];
+export const REFERENCE_ARTICLES = [
+  ...standardData,
+  ...classificationData,
+  ...procedureData,
+  ...statePlanData,
+  ...alternativeData,
+] as readonly ReferenceArticle[];
 
 /** OSHA's ten most cited standards in fiscal year 2025 (preliminary figures). */
 export const MOST_CITED_SECTIONS: readonly string[] = [
