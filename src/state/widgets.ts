@@ -1,22 +1,14 @@
-import type { IsoDate } from '../domain/isoDate';
 import type { Entitlement } from '../domain/model';
-import { buildWidgetSnapshot, type WidgetSnapshotInput } from '../domain/widgetSnapshot';
+import { buildWidgetSnapshot } from '../domain/widgetSnapshot';
 import { t } from '../i18n';
 import type { Widgets } from '../services/widgets';
-import { CASE_EVENT_KEY_PREFIX, CITATION_KEY_PREFIX } from '../storage/keys';
+import { isCitationOrEventKey } from '../storage/keys';
 import type { CoreState } from './coreState';
-import type { RecordState } from './recordStore';
-
-interface EntitlementState {
-  entitlement: Entitlement;
-}
+import type { BillingStore, BillingStoreState } from './entitlementTracker';
 
 export interface WidgetDependencies {
   widgets: Widgets;
-  billingStore: {
-    getState(): EntitlementState;
-    subscribe(listener: (state: EntitlementState, previousState: EntitlementState) => void): () => void;
-  };
+  billingStore: BillingStore;
 }
 
 export interface WidgetState {
@@ -27,20 +19,13 @@ export interface WidgetState {
 /** Longer than a screen transition, so that building the snapshot does not delay the screen after a save. */
 export const WRITE_DELAY_MS = 600;
 
-export function getWidgetSnapshotInput(
-  { records, settings, unreadableKeys }: Pick<RecordState, 'records' | 'settings' | 'unreadableKeys'>,
-  entitlement: Entitlement,
-  today: IsoDate,
-): WidgetSnapshotInput {
-  return {
-    records,
-    today,
-    // `settings` has the store's last answer, which does not expire. An old answer is not a lapsed purchase.
-    entitlement: settings.entitlement === 'pro' ? 'pro' : entitlement,
-    hasUnreadableRecords: [...unreadableKeys].some(
-      (key) => key.startsWith(CITATION_KEY_PREFIX) || key.startsWith(CASE_EVENT_KEY_PREFIX),
-    ),
-  };
+/** The widgets keep their dates until the store answers `free`: an expired cache is not a lapsed purchase. */
+export function getWidgetEntitlement({ entitlement, isProCacheExpired }: BillingStoreState): Entitlement {
+  return isProCacheExpired ? 'pro' : entitlement;
+}
+
+export function hasUnreadableRecords(unreadableKeys: ReadonlySet<string>): boolean {
+  return [...unreadableKeys].some(isCitationOrEventKey);
 }
 
 export function createWidgetState(
@@ -53,11 +38,15 @@ export function createWidgetState(
 
   function writeIfStale(): void {
     clearTimeout(writeTimer);
-    const recordState = recordStore.getState();
-    if (!isStale || recordState.loadStatus !== 'ready') return;
+    const { loadStatus, records, unreadableKeys } = recordStore.getState();
+    if (!isStale || loadStatus !== 'ready') return;
     isStale = false;
-    const { entitlement } = billingStore.getState();
-    const input = getWidgetSnapshotInput(recordState, entitlement, todayStore.getState().today);
+    const input = {
+      records,
+      today: todayStore.getState().today,
+      entitlement: getWidgetEntitlement(billingStore.getState()),
+      hasUnreadableRecords: hasUnreadableRecords(unreadableKeys),
+    };
     widgets.writeSnapshot(buildWidgetSnapshot(input, t)).catch(() => {
       isStale = true;
     });
@@ -76,11 +65,11 @@ export function createWidgetState(
           const hasChanged =
             state.loadStatus !== previous.loadStatus ||
             state.records !== previous.records ||
-            state.settings !== previous.settings;
+            state.settings.lockEnabled !== previous.settings.lockEnabled;
           if (hasChanged) scheduleWrite();
         }),
         billingStore.subscribe((state, previous) => {
-          if (state.entitlement !== previous.entitlement) scheduleWrite();
+          if (getWidgetEntitlement(state) !== getWidgetEntitlement(previous)) scheduleWrite();
         }),
         todayStore.subscribe(scheduleWrite),
         // Timers stop in the background, so a pending write runs now. This also retries a failed write.

@@ -22,12 +22,11 @@ export function getDraftKey(route: string): string {
   return DRAFT_KEY_PREFIX + route;
 }
 
+export function isCitationOrEventKey(key: string): boolean {
+  return key.startsWith(CITATION_KEY_PREFIX) || key.startsWith(CASE_EVENT_KEY_PREFIX);
+}
+
 /** Returns whether `key` holds confirmed user data, which has a recovery copy and is never overwritten unread. */
 export function isRecordKey(key: string): boolean {
-  return (
-    key === SITES_KEY ||
-    key === SETTINGS_KEY ||
-    key.startsWith(CITATION_KEY_PREFIX) ||
-    key.startsWith(CASE_EVENT_KEY_PREFIX)
-  );
+  return key === SITES_KEY || key === SETTINGS_KEY || isCitationOrEventKey(key);
 }
