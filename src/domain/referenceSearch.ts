@@ -11,20 +11,26 @@ const PHRASE_SCORE = 10;
 const MOST_CITED_SCORE = 1;
 
 const STOP_WORDS = new Set(
-  '29 cfr a an and are can do for how i in is it my of on or section the to what when'.split(' '),
+  '29 cfr a an and are can do does for have how i in is it my of on or section the to what when'.split(' '),
 );
 
 interface IndexEntry {
   article: ReferenceArticle;
-  /** The words of all fields, each preceded by a space. */
-  text: string;
-  /** The fields other than the body, in the same format, highest score first. */
-  fields: { text: string; score: number }[];
-  phraseKeys: Set<string>;
+  /** The index in `REFERENCE_ARTICLES`, which orders equal scores. */
+  articleIndex: number;
+  phraseKeys: Set<string | undefined>;
   baseScore: number;
 }
 
-let searchIndex: IndexEntry[] | undefined;
+interface Posting {
+  entry: IndexEntry;
+  score: number;
+}
+
+/** The postings of each word. Words are grouped by first character, so a prefix lookup scans one group. */
+type SearchIndex = Map<string, Map<string, Posting[]>>;
+
+let searchIndex: SearchIndex | undefined;
 
 /** Splits `text` into lower-case words. A number such as `1926.501` is one word. */
 function splitWords(text: string): string[] {
@@ -53,62 +59,82 @@ function toPhraseKey(terms: readonly string[]): string {
   return [...terms].sort().join(' ');
 }
 
-function toFieldText(words: readonly string[]): string {
-  return ` ${[...new Set(words)].join(' ')}`;
+function getIdentifier({ section, stateCode }: ReferenceArticle): string | undefined {
+  return section ?? stateCode?.toLowerCase();
 }
 
-/** Returns the article's state code, or its section number with and without the part: `1926.501`, `501`. */
-function getIdentifiers({ section, stateCode }: ReferenceArticle): string[] {
-  if (section !== null) return [section, ...section.split('.').slice(1)];
-  return stateCode === null ? [] : [stateCode.toLowerCase()];
+/** Returns the article's keywords, with its section number less the part: `501` for `1926.501`. */
+function getKeywords({ keywords, section }: ReferenceArticle): string[] {
+  return [...keywords, ...(section?.split('.').slice(1) ?? [])];
 }
 
-function createIndexEntry(article: ReferenceArticle): IndexEntry {
-  const { title, keywords, subtitle, body, keyFacts, source, section } = article;
-  const identifiers = getIdentifiers(article);
-  const titleWords = splitWords(title);
-  const keywordWords = splitWords(keywords.join(' '));
-  const subtitleWords = splitWords(subtitle ?? '');
-  const bodyWords = splitWords([body, source, ...keyFacts.map(({ value }) => value)].join(' '));
-  const phraseKeys = [title, ...keywords].map((phrase) => toPhraseKey(getTerms(phrase)));
+function createIndexEntry(article: ReferenceArticle, articleIndex: number): IndexEntry {
+  const { title, section } = article;
+  const phraseKeys = [title, ...getKeywords(article)].map((phrase) => toPhraseKey(getTerms(phrase)));
   return {
     article,
-    text: toFieldText([...identifiers, ...titleWords, ...keywordWords, ...subtitleWords, ...bodyWords]),
-    fields: [
-      { text: toFieldText(identifiers), score: FIELD_SCORES.identifier },
-      { text: toFieldText(titleWords), score: FIELD_SCORES.title },
-      { text: toFieldText(keywordWords), score: FIELD_SCORES.keywords },
-      { text: toFieldText(subtitleWords), score: FIELD_SCORES.subtitle },
-    ],
-    phraseKeys: new Set([...identifiers, ...phraseKeys]),
+    articleIndex,
+    phraseKeys: new Set([getIdentifier(article), ...phraseKeys]),
     baseScore: section !== null && MOST_CITED_SECTIONS.includes(section) ? MOST_CITED_SCORE : 0,
   };
 }
 
-function computeScore(entry: IndexEntry, prefixes: readonly string[], phraseKey: string): number {
-  let score = entry.baseScore + (entry.phraseKeys.has(phraseKey) ? PHRASE_SCORE : 0);
-  for (const prefix of prefixes) {
-    score += entry.fields.find(({ text }) => text.includes(prefix))?.score ?? FIELD_SCORES.body;
+/** Returns each word of `article` with the score of the best field that contains it. */
+function getWordScores(article: ReferenceArticle): Map<string, number> {
+  const { title, subtitle, body, keyFacts, source } = article;
+  const bodyText = [body, source, ...keyFacts.map(({ value }) => value)].join(' ');
+  const keywordText = getKeywords(article).join(' ');
+  const identifier = getIdentifier(article);
+  const wordScores = new Map<string, number>();
+  for (const word of splitWords(bodyText)) wordScores.set(word, FIELD_SCORES.body);
+  for (const word of splitWords(subtitle ?? '')) wordScores.set(word, FIELD_SCORES.subtitle);
+  for (const word of splitWords(keywordText)) wordScores.set(word, FIELD_SCORES.keywords);
+  for (const word of splitWords(title)) wordScores.set(word, FIELD_SCORES.title);
+  if (identifier !== undefined) wordScores.set(identifier, FIELD_SCORES.identifier);
+  return wordScores;
+}
+
+function createSearchIndex(): SearchIndex {
+  const index: SearchIndex = new Map();
+  for (const entry of REFERENCE_ARTICLES.map(createIndexEntry)) {
+    getWordScores(entry.article).forEach((score, word) => {
+      const postingsByWord = index.get(word.charAt(0)) ?? new Map<string, Posting[]>();
+      const postings = postingsByWord.get(word) ?? [];
+      postings.push({ entry, score });
+      postingsByWord.set(word, postings);
+      index.set(word.charAt(0), postingsByWord);
+    });
   }
-  return score;
+  return index;
+}
+
+/** Returns the best score of each article that has a word starting with `term`. */
+function getTermScores(term: string): Map<IndexEntry, number> {
+  searchIndex ??= createSearchIndex();
+  const scores = new Map<IndexEntry, number>();
+  searchIndex.get(term.charAt(0))?.forEach((postings, word) => {
+    if (!word.startsWith(term)) return;
+    for (const { entry, score } of postings) scores.set(entry, Math.max(score, scores.get(entry) ?? 0));
+  });
+  return scores;
 }
 
 /** Returns the articles in which every term of `query` starts a word, best first. */
 export function searchReference(query: string): ReferenceArticle[] {
   const section = parseSectionNumber(query);
   const terms = section === null ? getTerms(query) : [section];
-  if (terms.length === 0) return [];
-
-  searchIndex ??= REFERENCE_ARTICLES.map(createIndexEntry);
-  const prefixes = terms.map((term) => ` ${term}`);
-  let matches = searchIndex;
-  for (const prefix of prefixes) matches = matches.filter(({ text }) => text.includes(prefix));
-
   const phraseKey = toPhraseKey(terms);
-  return matches
-    .map((entry) => ({ article: entry.article, score: computeScore(entry, prefixes, phraseKey) }))
-    .sort((left, right) => right.score - left.score)
-    .map(({ article }) => article);
+  const termScores = terms.map(getTermScores);
+
+  return [...(termScores[0]?.keys() ?? [])]
+    .filter((entry) => termScores.every((scores) => scores.has(entry)))
+    .map((entry) => {
+      const fieldScore = termScores.reduce((sum, scores) => sum + (scores.get(entry) ?? 0), 0);
+      const phraseScore = entry.phraseKeys.has(phraseKey) ? PHRASE_SCORE : 0;
+      return { entry, score: fieldScore + phraseScore + entry.baseScore };
+    })
+    .sort((left, right) => right.score - left.score || left.entry.articleIndex - right.entry.articleIndex)
+    .map(({ entry }) => entry.article);
 }
 
 /** Returns the standards that match `query` by number prefix or by words, best first. */
