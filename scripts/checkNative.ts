@@ -6,6 +6,7 @@ import { checkAndroidProject } from './native/checkAndroidProject';
 import { checkAutolinking } from './native/checkAutolinking';
 import { checkIosProject } from './native/checkIosProject';
 import { checkSyntax } from './native/checkSyntax';
+import { checkWidget } from './native/checkWidget';
 import { generateNativeProjects } from './native/project';
 
 const sourceDirectory = path.resolve(__dirname, '..');
@@ -18,6 +19,7 @@ try {
   generateNativeProjects(sourceDirectory, projectDirectory);
   checkIosProject(projectDirectory);
   checkAndroidProject(projectDirectory);
+  checkWidget(projectDirectory);
 } finally {
   rmSync(projectDirectory, { recursive: true });
 }
