@@ -1,6 +1,6 @@
 import { FEDERAL } from './contestDeadline';
 import { addCalendarDays, type IsoDate } from './isoDate';
-import type { Abatement, Citation } from './model';
+import type { Abatement, Citation, CitationRecord } from './model';
 
 export type AbatementStatus = 'open' | 'done' | 'overdue';
 
@@ -39,4 +39,14 @@ export function getCertificationDueDate(abatement: CertificationInput, citation:
 export function isProofRequired(citation: Citation): boolean {
   const classification = citation.finalClassification ?? citation.classification;
   return classification === 'willful' || classification === 'repeat';
+}
+
+export function countOverdueAbatements(items: readonly CitationRecord[], today: IsoDate): number {
+  let overdueCount = 0;
+  for (const { abatements } of items) {
+    for (const abatement of abatements) {
+      if (getAbatementStatus(abatement, today) === 'overdue') overdueCount += 1;
+    }
+  }
+  return overdueCount;
 }

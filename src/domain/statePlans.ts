@@ -12,9 +12,11 @@ export interface ContestRule {
 export interface StatePlan {
   stateCode: string;
   name: string;
+  /** The agency that issues citations and holds informal conferences. */
   agency: string;
   coverage: 'private_and_public' | 'public_only';
   contestRule: ContestRule;
+  /** The complete addressee of a notice of contest. It is not always part of `agency`. */
   contestRecipient: string;
   /** What the plan requires of a notice of contest beyond a plain letter, as sentences for the user. */
   letterRequirements: string[];

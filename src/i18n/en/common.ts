@@ -18,6 +18,7 @@ export const common = {
   undo: 'Undo',
   optional: 'Optional',
   pro: 'Pro',
+  search: 'Search',
   clearSearch: 'Clear search',
   noMatches: 'No matches',
   unknownSite: 'Unknown site {{number}}',
@@ -62,10 +63,9 @@ export const common = {
     startOver: 'Start over',
   },
   notFound: {
-    title: "This record isn't here",
-    message: 'It may have been deleted from this phone.',
-    pageTitle: "This page isn't here",
-    pageMessage: "The link doesn't lead anywhere in CiteClock.",
+    barTitle: 'Not found',
+    record: { title: "This record isn't here", message: 'It may have been deleted from this phone.' },
+    page: { title: "This page isn't here", message: "The link doesn't lead anywhere in CiteClock." },
     action: 'Go to Citations',
   },
   crash: {
