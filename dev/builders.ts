@@ -1,12 +1,12 @@
-import { computeContestDeadline } from '../../src/domain/contestDeadline';
-import type { Abatement, CaseEvent, Citation, CitationRecord, Photo, Site } from '../../src/domain/model';
-import type { ChangeContext, Records } from '../../src/domain/records';
+import { computeContestDeadline } from '../src/domain/contestDeadline';
+import type { Abatement, CaseEvent, Citation, CitationRecord, Photo, Site } from '../src/domain/model';
+import type { ChangeContext, Records } from '../src/domain/records';
 
 const CREATED_AT = '2025-06-30T16:00:00.000Z';
 
 let idCount = 0;
 
-export function createTestId() {
+export function createTestId(): string {
   idCount += 1;
   return `00000000-0000-4000-8000-${String(idCount).padStart(12, '0')}`;
 }

@@ -1,0 +1,36 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useMemo } from 'react';
+import { PaperProvider } from 'react-native-paper';
+
+import { DialogOutlet } from '../src/components/DialogOutlet';
+import { LaunchGate } from '../src/components/LaunchGate';
+import { ToastOutlet } from '../src/components/ToastOutlet';
+import { usePalette } from '../src/theme/palette';
+import { buildPaperTheme } from '../src/theme/paperTheme';
+
+/** A deep link opens above the tabs, so that Back has somewhere to go. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+function RootNavigator(): ReactElement {
+  const palette = usePalette();
+  const paperTheme = useMemo(() => buildPaperTheme(palette), [palette]);
+  return (
+    <PaperProvider theme={paperTheme}>
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.background } }} />
+      <DialogOutlet />
+      <ToastOutlet />
+    </PaperProvider>
+  );
+}
+
+export default function RootLayout(): ReactElement {
+  return (
+    <>
+      <StatusBar style="auto" />
+      <LaunchGate>
+        <RootNavigator />
+      </LaunchGate>
+    </>
+  );
+}
