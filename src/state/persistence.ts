@@ -5,7 +5,7 @@ import { applyOperations, type ChangeContext, type RecordOperation, type Records
 import { t } from '../i18n';
 import type { CoreServices } from '../services/coreServices';
 import { UnsupportedFormatError } from '../storage/errors';
-import { createRepository } from '../storage/repository';
+import { createRepository, isCitationDeleted } from '../storage/repository';
 import { deleteUnreferencedPhotos, listAffectedPhotoFiles, sweepOrphanPhotos } from './photoCleanup';
 import { EMPTY_DATA, type RecordStore } from './recordStore';
 import { createSerialQueue } from './serialQueue';
@@ -74,11 +74,11 @@ export function createPersistence(services: CoreServices, store: RecordStore): P
 
   async function repairStorage(): Promise<void> {
     await repository.repair();
-    await sweepOrphanPhotos(files, store.getState());
+    if (!repository.hasUnreadableValues()) await sweepOrphanPhotos(files, store.getState());
   }
 
   async function commitChange(buildOperations: OperationBuilder, draftRoute?: string): Promise<void> {
-    const { records, drafts } = store.getState();
+    const { records, drafts, unreadableKeys } = store.getState();
     const now = clock.getNow();
     const operations = buildOperations(records, {
       today: toLocalIsoDate(now),
@@ -88,7 +88,8 @@ export function createPersistence(services: CoreServices, store: RecordStore): P
     const nextRecords = operations.length === 0 ? records : applyOperations(records, operations);
     const obsoleteDrafts = drafts.filter(
       ({ route, citationId }) =>
-        route === draftRoute || (citationId !== null && !nextRecords.citationRecords.has(citationId)),
+        route === draftRoute ||
+        (citationId !== null && isCitationDeleted({ records: nextRecords, unreadableKeys }, citationId)),
     );
     await repository.saveOperations(
       operations,

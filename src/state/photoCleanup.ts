@@ -27,8 +27,8 @@ export async function deleteUnreferencedPhotos(
   }
 }
 
-/** Deletes orphan photo files, unless a record that refers to them may have failed to load. */
+/** Deletes orphan photo files. An empty store may mean lost records, so it causes no deletion. */
 export async function sweepOrphanPhotos(files: Files, state: RecordState): Promise<void> {
-  if (state.unreadableKeys.size > 0 || state.records.citationRecords.size === 0) return;
+  if (state.records.citationRecords.size === 0) return;
   await deleteUnreferencedPhotos(files, state, await files.listFileNames('photos'));
 }

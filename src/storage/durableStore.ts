@@ -4,77 +4,78 @@ import type { Files } from '../services/files';
 import type { KeyValueStorage } from '../services/keyValueStorage';
 import { decodeValue } from './encoding';
 import { FORMAT_VERSION, REVISION_KEY, SCHEMA_KEY } from './keys';
-import { type DatabaseContents, openDatabase } from './openDatabase';
-import { createRecoveryCopies, hasRecoveryCopy } from './recoveryCopies';
+import { readDatabase, type StoredValues } from './readDatabase';
+import { type CopyListing, createRecoveryCopies, hasRecoveryCopy } from './recoveryCopies';
 
-export type Write = { type: 'set'; key: string; value: string } | { type: 'remove'; keys: readonly string[] };
+export type Write = { type: 'set'; key: string; value: string } | { type: 'remove'; key: string };
 
-/** Written with every change. It forces the iOS manifest write and names the keys of an interrupted change. */
-const revisionSchema = z.object({
-  setKey: z.string().optional(),
-  removedKeys: z.array(z.string()).optional(),
-});
-type Revision = z.infer<typeof revisionSchema>;
-
-export interface OpenedStore extends DatabaseContents {
-  /** The key of the last write, whose recovery copy may be out of date. */
-  lastSetKey: string | undefined;
-}
+/**
+ * Written with every change, which forces the iOS manifest write. It names a key before its removal, because iOS
+ * deletes the value's file first and an interruption would leave a key that looks unreadable.
+ */
+const revisionSchema = z.object({ removedKey: z.string().optional() });
 
 /** String storage with ordered writes, rollback and recovery copies. Calls must not overlap. */
 export interface DurableStore {
-  open(): Promise<OpenedStore>;
+  /** Writes nothing: the writes that restore lost keys or finish an interrupted removal become required. */
+  open(): Promise<{ values: ReadonlyMap<string, string | null>; wasRestored: boolean }>;
   listKeys(): string[];
-  /** Applies `writes` in order. On failure it restores the previous values and rethrows. */
+  /** Applies the required writes, then `writes` in order. On failure it restores the previous values and rethrows. */
   commit(writes: readonly Write[]): Promise<void>;
   /** Adds `writes` to those that must succeed before any later commit. */
   requireWrites(writes: readonly Write[]): void;
-  /** Applies the required writes, then creates the recovery copies that are missing. */
-  repair(unreadableKeys: ReadonlySet<string>): Promise<void>;
+  /** Requires a write of each copy that `open` found absent or out of date, except for `unreadableKeys`. */
+  requireRecoveryCopies(unreadableKeys: ReadonlySet<string>): void;
+}
+
+function buildRevisionEntry(revision: z.infer<typeof revisionSchema> = {}): [string, string] {
+  return [REVISION_KEY, JSON.stringify(revision)];
 }
 
 export function createDurableStore(storage: KeyValueStorage, files: Files): DurableStore {
   const copies = createRecoveryCopies(files);
-  let confirmedValues = new Map<string, string | null>();
-  let requiredWrites: Write[] = [];
+  let confirmedValues: StoredValues = new Map();
+  let listing: CopyListing = { publishedKeys: new Set(), stagedKeys: new Set() };
+  let requiredSteps: (() => Promise<void>)[] = [];
 
-  function encodeRevision(revision: Revision): [string, string] {
-    return [REVISION_KEY, JSON.stringify(revision)];
+  async function setValue(key: string, value: string): Promise<void> {
+    if (hasRecoveryCopy(key)) await copies.stageCopy(key, value);
+    await storage.multiSet([[key, value], buildRevisionEntry()]);
+    if (hasRecoveryCopy(key)) await copies.publishCopy(key);
   }
 
-  async function applyWrite(write: Write): Promise<void> {
-    if (write.type === 'set') {
-      await storage.multiSet([[write.key, write.value], encodeRevision({ setKey: write.key })]);
-      if (hasRecoveryCopy(write.key)) await copies.writeCopy(write.key, write.value);
-      return;
-    }
-    for (const key of write.keys.filter(hasRecoveryCopy)) await copies.deleteCopy(key);
-    await storage.multiSet([encodeRevision({ removedKeys: [...write.keys] })]);
-    await storage.multiRemove(write.keys);
+  async function removeKey(key: string): Promise<void> {
+    if (hasRecoveryCopy(key)) await copies.deleteCopy(key);
+    await storage.multiSet([buildRevisionEntry({ removedKey: key })]);
+    await storage.multiRemove([key]);
+  }
+
+  function applyWrite(write: Write): Promise<void> {
+    return write.type === 'set' ? setValue(write.key, write.value) : removeKey(write.key);
   }
 
   function confirmWrite(write: Write): void {
     if (write.type === 'set') confirmedValues.set(write.key, write.value);
-    else write.keys.forEach((key) => confirmedValues.delete(key));
+    else confirmedValues.delete(write.key);
   }
 
-  function listRollbackWrites(write: Write): Write[] {
-    return (write.type === 'set' ? [write.key] : write.keys).flatMap((key): Write[] => {
-      const value = confirmedValues.get(key);
-      if (value === undefined) return [{ type: 'remove', keys: [key] }];
-      return value === null ? [] : [{ type: 'set', key, value }];
-    });
+  function listRollbackWrites({ key }: Write): Write[] {
+    const value = confirmedValues.get(key);
+    if (value === undefined) return [{ type: 'remove', key }];
+    return value === null ? [] : [{ type: 'set', key, value }];
   }
 
   function requireWrites(writes: readonly Write[]): void {
-    requiredWrites.push(...writes);
-    writes.forEach(confirmWrite);
+    for (const write of writes) {
+      requiredSteps.push(() => applyWrite(write));
+      confirmWrite(write);
+    }
   }
 
-  async function applyRequiredWrites(): Promise<void> {
-    for (const write of [...requiredWrites]) {
-      await applyWrite(write);
-      requiredWrites.shift();
+  async function runRequiredSteps(): Promise<void> {
+    for (const runStep of [...requiredSteps]) {
+      await runStep();
+      requiredSteps.shift();
     }
   }
 
@@ -84,20 +85,40 @@ export function createDurableStore(storage: KeyValueStorage, files: Files): Dura
     listKeys: () => [...confirmedValues.keys()].filter((key) => key !== SCHEMA_KEY),
 
     async open() {
-      const { values, wasRestored } = await openDatabase(storage, copies);
-      const revision = decodeValue(values.get(REVISION_KEY) ?? null, revisionSchema);
-      values.delete(REVISION_KEY);
-      confirmedValues = values;
-      requiredWrites = [];
-      const interruptedKeys = revision?.removedKeys?.filter((key) => values.has(key)) ?? [];
-      if (interruptedKeys.length > 0) requireWrites([{ type: 'remove', keys: interruptedKeys }]);
+      const { values, lostValues, listing: openedListing } = await readDatabase(storage, copies);
+      const { removedKey } = decodeValue(values.get(REVISION_KEY) ?? null, revisionSchema) ?? {};
+      listing = openedListing;
+      confirmedValues = new Map([...values, ...lostValues]);
+      confirmedValues.delete(REVISION_KEY);
+      requiredSteps = [];
+
+      if (removedKey !== undefined && values.has(removedKey))
+        requireWrites([{ type: 'remove', key: removedKey }]);
+      const restoredEntries = [...lostValues].filter((entry): entry is [string, string] => entry[1] !== null);
+      if (restoredEntries.length > 0) {
+        requiredSteps.push(() => storage.multiSet([...restoredEntries, buildRevisionEntry()]));
+      }
       if (!values.has(SCHEMA_KEY))
         requireWrites([{ type: 'set', key: SCHEMA_KEY, value: String(FORMAT_VERSION) }]);
-      return { values: new Map(values), wasRestored, lastSetKey: revision?.setKey };
+      return { values: new Map(confirmedValues), wasRestored: restoredEntries.length > 0 };
+    },
+
+    requireRecoveryCopies(unreadableKeys) {
+      for (const key of listing.stagedKeys) {
+        if (!confirmedValues.has(key)) requiredSteps.push(() => copies.deleteCopy(key));
+      }
+      for (const [key, value] of confirmedValues) {
+        const isCopyCurrent = listing.publishedKeys.has(key) && !listing.stagedKeys.has(key);
+        if (isCopyCurrent || !hasRecoveryCopy(key) || value === null || unreadableKeys.has(key)) continue;
+        requiredSteps.push(async () => {
+          await copies.stageCopy(key, value);
+          await copies.publishCopy(key);
+        });
+      }
     },
 
     async commit(writes) {
-      await applyRequiredWrites();
+      await runRequiredSteps();
       const rollbackWrites: Write[] = [];
       try {
         for (const write of writes) {
@@ -107,19 +128,10 @@ export function createDurableStore(storage: KeyValueStorage, files: Files): Dura
       } catch (error) {
         // A failed write can still have reached the disk. If the rollback fails too, the next commit retries it.
         requireWrites(rollbackWrites);
-        await applyRequiredWrites().catch(() => undefined);
+        await runRequiredSteps().catch(() => undefined);
         throw error;
       }
       writes.forEach(confirmWrite);
-    },
-
-    async repair(unreadableKeys) {
-      await applyRequiredWrites();
-      const copiedKeys = await copies.listCopiedKeys();
-      for (const [key, value] of confirmedValues) {
-        const isCopyMissing = hasRecoveryCopy(key) && !copiedKeys.has(key);
-        if (isCopyMissing && value !== null && !unreadableKeys.has(key)) await copies.writeCopy(key, value);
-      }
     },
   };
 }

@@ -4,14 +4,27 @@ import type { Files } from '../services/files';
 import { decodeValue } from './encoding';
 import { isRecordKey, SCHEMA_KEY } from './keys';
 
-const TEMPORARY_SUFFIX = '.tmp';
+const STAGED_SUFFIX = '.tmp';
 
-/** One file per key, from which the records are restored after Android deletes the key-value database. */
+export interface CopyListing {
+  publishedKeys: ReadonlySet<string>;
+  /** The keys whose last write was interrupted. Their published copy may be out of date or absent. */
+  stagedKeys: ReadonlySet<string>;
+}
+
+/**
+ * One file per key, from which a key is restored after the system has lost it. A copy is staged in a temporary
+ * file before the database write and published after it.
+ */
 export interface RecoveryCopies {
-  writeCopy(key: string, value: string): Promise<void>;
+  stageCopy(key: string, value: string): Promise<void>;
+  publishCopy(key: string): Promise<void>;
   deleteCopy(key: string): Promise<void>;
-  listCopiedKeys(): Promise<Set<string>>;
-  readCopies(): Promise<Map<string, string>>;
+  listCopies(): Promise<CopyListing>;
+  /** Returns null when the file cannot be read. */
+  readPublishedCopy(key: string): Promise<string | null>;
+  /** Returns undefined when the file is absent or truncated. */
+  readStagedCopy(key: string): Promise<string | undefined>;
 }
 
 export function hasRecoveryCopy(key: string): boolean {
@@ -19,32 +32,43 @@ export function hasRecoveryCopy(key: string): boolean {
 }
 
 export function createRecoveryCopies(files: Files): RecoveryCopies {
+  function publishCopy(key: string): Promise<void> {
+    return files.moveFile(files.getUri('recovery', key + STAGED_SUFFIX), 'recovery', key);
+  }
+
+  async function readStagedCopy(key: string): Promise<string | undefined> {
+    if (!files.hasFile('recovery', key + STAGED_SUFFIX)) return undefined;
+    const text = await files.readText('recovery', key + STAGED_SUFFIX);
+    return decodeValue(text, z.unknown()) === undefined ? undefined : text;
+  }
+
   return {
-    async writeCopy(key, value) {
-      const temporaryName = key + TEMPORARY_SUFFIX;
-      await files.writeText('recovery', temporaryName, value);
-      await files.moveFile(files.getUri('recovery', temporaryName), 'recovery', key);
+    publishCopy,
+    readStagedCopy,
+
+    async stageCopy(key, value) {
+      // A move deletes its destination first, so after an interrupted move the staged file is the only copy.
+      if (!files.hasFile('recovery', key) && (await readStagedCopy(key)) !== undefined)
+        await publishCopy(key);
+      await files.writeText('recovery', key + STAGED_SUFFIX, value);
     },
 
     async deleteCopy(key) {
-      await files.deleteFile('recovery', key + TEMPORARY_SUFFIX);
+      await files.deleteFile('recovery', key + STAGED_SUFFIX);
       await files.deleteFile('recovery', key);
     },
 
-    listCopiedKeys: async () => new Set(await files.listFileNames('recovery')),
-
-    async readCopies() {
-      const fileNames = new Set(await files.listFileNames('recovery'));
-      const copies = new Map<string, string>();
-      for (const fileName of fileNames) {
-        const isTemporary = fileName.endsWith(TEMPORARY_SUFFIX);
-        const key = isTemporary ? fileName.slice(0, -TEMPORARY_SUFFIX.length) : fileName;
-        if (!hasRecoveryCopy(key) || (isTemporary && fileNames.has(key))) continue;
-        const text = await files.readText('recovery', fileName);
-        // A move deletes its destination first, so a complete temporary file can be the only copy.
-        if (!isTemporary || decodeValue(text, z.unknown()) !== undefined) copies.set(key, text);
+    async listCopies() {
+      const publishedKeys = new Set<string>();
+      const stagedKeys = new Set<string>();
+      for (const fileName of await files.listFileNames('recovery')) {
+        const isStaged = fileName.endsWith(STAGED_SUFFIX);
+        const key = isStaged ? fileName.slice(0, -STAGED_SUFFIX.length) : fileName;
+        if (hasRecoveryCopy(key)) (isStaged ? stagedKeys : publishedKeys).add(key);
       }
-      return copies;
+      return { publishedKeys, stagedKeys };
     },
+
+    readPublishedCopy: (key) => files.readText('recovery', key).catch(() => null),
   };
 }

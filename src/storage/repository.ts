@@ -16,24 +16,28 @@ import { createDurableStore, type Write } from './durableStore';
 import { encodeValue } from './encoding';
 import { UnreadableKeyError } from './errors';
 import {
+  CITATION_KEY_PREFIX,
+  DRAFT_KEY_PREFIX,
   getCaseEventKey,
   getCitationKey,
   getDraftKey,
-  isRecordKey,
   REMINDERS_KEY,
   SETTINGS_KEY,
   SITES_KEY,
 } from './keys';
 
 export interface LoadedData extends StoredData {
-  /** True when the records came from the recovery copies. */
+  /** True when at least one record came from the recovery copies. */
   wasRestored: boolean;
 }
 
 /** Maps records to storage keys. Calls must not overlap, and `load` must come first. */
 export interface Repository {
+  /** Writes nothing, so the records open even when the disk is full. */
   load(): Promise<LoadedData>;
-  /** Stores what `load` corrected in memory and completes the recovery copies. */
+  /** Returns whether `load` failed to read a record or a draft. */
+  hasUnreadableValues(): boolean;
+  /** Stores what `load` restored or corrected in memory, and completes the recovery copies. */
   repair(): Promise<void>;
   /** Applies `operations` in order, then deletes the drafts of `deletedDraftRoutes`. */
   saveOperations(
@@ -62,27 +66,51 @@ function toWrite(operation: RecordOperation): Write {
         citationRecordSchema.parse(operation.record),
       );
     case 'deleteCitation':
-      return { type: 'remove', keys: [getCitationKey(operation.citationId)] };
+      return { type: 'remove', key: getCitationKey(operation.citationId) };
     case 'putCaseEvent':
       return buildSetWrite(
         getCaseEventKey(operation.caseEvent.id),
         caseEventSchema.parse(operation.caseEvent),
       );
     case 'deleteCaseEvent':
-      return { type: 'remove', keys: [getCaseEventKey(operation.caseEventId)] };
+      return { type: 'remove', key: getCaseEventKey(operation.caseEventId) };
   }
 }
 
+function buildDraftRemoval(route: string): Write {
+  return { type: 'remove', key: getDraftKey(route) };
+}
+
+/** Returns false for a citation that is only unreadable, whose events and drafts must be kept. */
+export function isCitationDeleted(
+  { records, unreadableKeys }: Pick<StoredData, 'records' | 'unreadableKeys'>,
+  citationId: string,
+): boolean {
+  return !records.citationRecords.has(citationId) && !unreadableKeys.has(getCitationKey(citationId));
+}
+
 /** Returns the operations that complete a move or a deletion that was interrupted. */
-function listRepairOperations({ records, unreadableKeys }: StoredData): RecordOperation[] {
-  const isDeleted = (citationId: string): boolean =>
-    !records.citationRecords.has(citationId) && !unreadableKeys.has(getCitationKey(citationId));
-  return [...removeDuplicateAbatements(records), ...detachCitations(records.caseEvents, isDeleted)];
+function listRepairOperations(data: StoredData): RecordOperation[] {
+  return [
+    ...removeDuplicateAbatements(data.records),
+    ...detachCitations(data.records.caseEvents, (citationId) => isCitationDeleted(data, citationId)),
+  ];
+}
+
+/** Orders `keys` so that an interrupted deletion leaves no event without its citation or citation without its site. */
+function sortDependentsFirst(keys: string[]): string[] {
+  const isCitationKey = (key: string): boolean => key.startsWith(CITATION_KEY_PREFIX);
+  return [
+    ...keys.filter((key) => !isCitationKey(key) && key !== SITES_KEY),
+    ...keys.filter(isCitationKey),
+    ...keys.filter((key) => key === SITES_KEY),
+  ];
 }
 
 export function createRepository(storage: KeyValueStorage, files: Files): Repository {
   const store = createDurableStore(storage, files);
   let unreadableKeys: ReadonlySet<string> = new Set();
+  let hasUnreadableDrafts = false;
 
   async function commitWrites(writes: readonly Write[]): Promise<void> {
     for (const write of writes) {
@@ -93,27 +121,35 @@ export function createRepository(storage: KeyValueStorage, files: Files): Reposi
 
   return {
     async load() {
-      const { values, wasRestored, lastSetKey = '' } = await store.open();
+      const { values, wasRestored } = await store.open();
       const data = decodeStoredData(values);
       unreadableKeys = data.unreadableKeys;
+      const draftKeyCount = [...values.keys()].filter((key) => key.startsWith(DRAFT_KEY_PREFIX)).length;
+      hasUnreadableDrafts = data.drafts.length < draftKeyCount;
 
-      const lastSetValue = values.get(lastSetKey);
-      if (isRecordKey(lastSetKey) && !unreadableKeys.has(lastSetKey) && typeof lastSetValue === 'string') {
-        store.requireWrites([{ type: 'set', key: lastSetKey, value: lastSetValue }]);
-      }
       const repairOperations = listRepairOperations(data);
-      store.requireWrites(repairOperations.map(toWrite));
-      return { ...data, records: applyOperations(data.records, repairOperations), wasRestored };
+      const orphanDrafts = data.drafts.filter(
+        ({ citationId }) => citationId !== null && isCitationDeleted(data, citationId),
+      );
+      store.requireRecoveryCopies(unreadableKeys);
+      store.requireWrites([
+        ...repairOperations.map(toWrite),
+        ...orphanDrafts.map(({ route }) => buildDraftRemoval(route)),
+      ]);
+      return {
+        ...data,
+        records: applyOperations(data.records, repairOperations),
+        drafts: data.drafts.filter((draft) => !orphanDrafts.includes(draft)),
+        wasRestored,
+      };
     },
 
-    repair: () => store.repair(unreadableKeys),
+    hasUnreadableValues: () => hasUnreadableDrafts || unreadableKeys.size > 0,
 
-    async saveOperations(operations, deletedDraftRoutes) {
-      const writes = operations.map(toWrite);
-      if (deletedDraftRoutes.length > 0)
-        writes.push({ type: 'remove', keys: deletedDraftRoutes.map(getDraftKey) });
-      await commitWrites(writes);
-    },
+    repair: () => store.commit([]),
+
+    saveOperations: async (operations, deletedDraftRoutes) =>
+      commitWrites([...operations.map(toWrite), ...deletedDraftRoutes.map(buildDraftRemoval)]),
 
     saveSettings: async (settings) =>
       commitWrites([buildSetWrite(SETTINGS_KEY, settingsSchema.parse(settings))]),
@@ -123,9 +159,11 @@ export function createRepository(storage: KeyValueStorage, files: Files): Reposi
     saveReminders: async (reminders) => commitWrites([buildSetWrite(REMINDERS_KEY, reminders)]),
 
     async deleteAll(settings) {
-      const keys = store.listKeys().filter((key) => key !== SETTINGS_KEY);
-      await store.commit([{ type: 'remove', keys }, buildSetWrite(SETTINGS_KEY, settings)]);
+      const keys = sortDependentsFirst(store.listKeys().filter((key) => key !== SETTINGS_KEY));
+      const removals = keys.map((key): Write => ({ type: 'remove', key }));
+      await store.commit([...removals, buildSetWrite(SETTINGS_KEY, settings)]);
       unreadableKeys = new Set();
+      hasUnreadableDrafts = false;
     },
   };
 }
