@@ -6,6 +6,7 @@ import { PaperProvider } from 'react-native-paper';
 import { DialogOutlet } from '../src/components/DialogOutlet';
 import { LaunchGate } from '../src/components/LaunchGate';
 import { ToastOutlet } from '../src/components/ToastOutlet';
+import { LockGate } from '../src/features/lock/LockGate';
 import { usePalette } from '../src/theme/palette';
 import { buildPaperTheme } from '../src/theme/paperTheme';
 
@@ -29,7 +30,9 @@ export default function RootLayout(): ReactElement {
     <>
       <StatusBar style="auto" />
       <LaunchGate>
-        <RootNavigator />
+        <LockGate>
+          <RootNavigator />
+        </LockGate>
       </LaunchGate>
     </>
   );

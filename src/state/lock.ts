@@ -4,6 +4,7 @@ import { t } from '../i18n';
 import type { Authentication, AuthenticationResult } from '../services/authentication';
 import type { LifecycleStatus } from '../services/lifecycle';
 import type { PrivacyCover } from '../services/privacyCover';
+import { UnreadableKeyError } from '../storage/errors';
 import type { CoreState } from './coreState';
 import { type ClockReading, hasLockTimedOut, readClock } from './lockTimeout';
 import type { RecordState } from './recordStore';
@@ -51,6 +52,10 @@ export function createLockState(core: CoreState, { authentication, privacyCover 
     return recordStore.getState().settings.lockEnabled;
   }
 
+  function updateCover(): void {
+    store.setState({ isCovered: isLockEnabled() && lifecycle.getStatus() === 'background' });
+  }
+
   function lockApp(): void {
     store.setState({ isLocked: true, unlockResult: null });
     isAutomaticPromptDue = true;
@@ -87,17 +92,26 @@ export function createLockState(core: CoreState, { authentication, privacyCover 
     void unlock();
   }
 
+  function showError(text: string): void {
+    toastStore.getState().showToast({ kind: 'error', text });
+  }
+
+  async function saveLockEnabled(lockEnabled: boolean): Promise<void> {
+    try {
+      await persistence.updateSettings(() => ({ lockEnabled }));
+    } catch (error) {
+      showError(t(`common.writeError.${error instanceof UnreadableKeyError ? 'unreadable' : 'change'}`));
+    }
+  }
+
   async function setLockEnabled(isEnabled: boolean): Promise<void> {
     const { isAuthenticating, hasBiometrics } = store.getState();
     if (isAuthenticating || (isEnabled && !hasBiometrics)) return;
-    const { showToast } = toastStore.getState();
     const result = await authenticate(t(isEnabled ? 'lock.prompt.enable' : 'lock.prompt.disable'));
     if (result === 'success' || (result === 'no_passcode' && !isEnabled)) {
-      await persistence
-        .updateSettings(() => ({ lockEnabled: isEnabled }))
-        .catch(() => showToast({ kind: 'error', text: t('common.writeError.change') }));
+      await saveLockEnabled(isEnabled);
     } else if (result !== 'cancelled') {
-      showToast({ kind: 'error', text: t('lock.unchanged') });
+      showError(t('lock.unchanged'));
     }
   }
 
@@ -111,19 +125,21 @@ export function createLockState(core: CoreState, { authentication, privacyCover 
     if (state.loadStatus !== 'ready' || previousState.loadStatus === 'ready') return;
     if (lockEnabled) lockApp();
     else unlockApp();
+    // When Android recreates the activity, the records reload and the transition to `active` can be missed.
+    updateCover();
     promptIfDue();
   }
 
   function handleBackground(): void {
     backgroundStart ??= readClock(clock);
-    store.setState({ isCovered: isLockEnabled() });
+    updateCover();
   }
 
   function handleForeground(): void {
     const hasTimedOut = backgroundStart !== null && hasLockTimedOut(backgroundStart, readClock(clock));
     backgroundStart = null;
     if (hasTimedOut && isLockEnabled() && !store.getState().isLocked) lockApp();
-    store.setState({ isCovered: false });
+    updateCover();
     promptIfDue();
     void checkBiometrics();
   }

@@ -1,13 +1,12 @@
 export const lock = {
-  locked: 'Your records are locked',
-  unlock: 'Unlock',
-  failed: "Couldn't confirm it's you. Try again, or use your phone's passcode.",
+  locked: { title: 'CiteClock', message: 'Your records are locked', action: 'Unlock' },
   noPasscode: {
-    title: "App lock can't protect your records",
+    title: 'No phone passcode',
     message:
-      "This phone no longer has a passcode. Set one in your phone's settings and the lock will work again.",
+      "Anyone with this phone can open your records. Set a passcode in your phone's settings and the app lock will work again.",
     action: 'Continue',
   },
+  failed: "Couldn't confirm it's you. Try again, or use your passcode.",
   prompt: {
     unlock: 'Unlock your records',
     enable: 'Turn on app lock',
