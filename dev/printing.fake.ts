@@ -1,3 +1,4 @@
+import type { EmbeddedImage } from '../src/documents/content';
 import type { PaperSize } from '../src/documents/paperSize';
 import type { Printing } from '../src/services/printing';
 import type { FakeFiles } from './files.fake';
@@ -12,16 +13,20 @@ export interface FakePrinting extends Printing {
   printJobs: { html: string; paperSize: PaperSize }[];
 }
 
-/** Node has no image decoder, so there every photo is 4:3. */
-async function readImageSize(dataUri: string): Promise<{ width: number; height: number }> {
-  if (typeof Image === 'undefined') return { width: 1200, height: 900 };
+/** Node has no image decoder, so there a photo is embedded unchanged and taken to be 4:3. */
+async function encodeImage(dataUri: string, maxEdge: number): Promise<EmbeddedImage> {
+  if (typeof Image === 'undefined') return { dataUri, width: maxEdge, height: (maxEdge * 3) / 4 };
   const image = new Image();
   image.src = dataUri;
   await image.decode();
-  return { width: image.naturalWidth, height: image.naturalHeight };
+  const scale = Math.min(1, maxEdge / Math.max(image.width, image.height));
+  const size = { width: Math.round(image.width * scale), height: Math.round(image.height * scale) };
+  const canvas = Object.assign(document.createElement('canvas'), size);
+  canvas.getContext('2d')?.drawImage(image, 0, 0, size.width, size.height);
+  return { dataUri: canvas.toDataURL('image/jpeg', 0.7), ...size };
 }
 
-/** Returns a printer that embeds photos unchanged and whose "PDF" holds the HTML that it was given. */
+/** Returns a printer whose "PDF" holds the HTML that it was given. */
 export function createFakePrinting(files: FakeFiles): FakePrinting {
   const printing: FakePrinting = {
     paperSize: 'us-letter',
@@ -29,11 +34,11 @@ export function createFakePrinting(files: FakeFiles): FakePrinting {
     imageDelayMs: 0,
     printJobs: [],
     getPaperSize: () => printing.paperSize,
-    async createEmbeddedImage(uri) {
+    async createEmbeddedImage(uri, maxEdge) {
       if (printing.imageDelayMs > 0)
         await new Promise((resolve) => setTimeout(resolve, printing.imageDelayMs));
       if (!uri.startsWith('data:image/')) throw new Error(`uri ${uri} is not an image`);
-      return { dataUri: uri, ...(await readImageSize(uri)) };
+      return encodeImage(uri, maxEdge);
     },
     async printToPdf(html, paperSize) {
       printing.printJobs.push({ html, paperSize });

@@ -10,6 +10,7 @@ export interface DocumentPhoto {
   /** The name of the file in the `photos` area. */
   fileName: string;
   label: string;
+  number: number;
   dateText: string;
   caption: string;
 }
@@ -45,8 +46,8 @@ export interface TimelineEntryBlock {
 }
 
 export type Block =
-  | { type: 'title'; text: string; subtitle: string }
-  | { type: 'heading' | 'subheading' | 'label' | 'paragraph' | 'detail' | 'note'; text: string }
+  | { type: 'title' | 'itemHeader'; text: string; subtitle: string }
+  | { type: 'heading' | 'subheading' | 'label' | 'paragraph' | 'detail' | 'reference'; text: string }
   | { type: 'summary' | 'fields'; fields: Field[] }
   | { type: 'photos'; photos: DocumentPhoto[] }
   | { type: 'signature'; closing: string; signatureLabel: string; dateLabel: string; signer: string }

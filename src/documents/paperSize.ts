@@ -1,4 +1,6 @@
-export type PaperSize = 'us-letter' | 'a4';
+export const PAPER_SIZES = ['us-letter', 'a4'] as const;
+
+export type PaperSize = (typeof PAPER_SIZES)[number];
 
 /** In points. The print engines take integers. */
 export const PAPER_DIMENSIONS: Record<PaperSize, { width: number; height: number }> = {

@@ -24,14 +24,15 @@ const SIGNING_DATE_WIDTH = 130;
 /** The space above a block, unless the block is the first of a page. */
 const MARGINS_TOP: Record<Block['type'], number> = {
   title: 0,
+  itemHeader: 11,
   heading: 18,
   subheading: 12,
-  label: 6,
+  label: 7,
   paragraph: 10,
   detail: 1,
-  note: 8,
+  reference: 1,
   summary: 14,
-  fields: 4,
+  fields: 6,
   photos: 7,
   signature: 12,
   pageBreak: 0,
@@ -41,6 +42,13 @@ const MARGINS_TOP: Record<Block['type'], number> = {
 
 function layOutRule(column: Column, thickness: number, marginTop: number): Row {
   return { height: thickness, marginTop, shapes: [createRectangle(column, 0, thickness, COLORS.text)] };
+}
+
+function layOutItemHeader(text: string, subtitle: string, column: Column): Row[] {
+  return keepWithNext([
+    ...layOutText(text, column, TEXT_STYLES.strong),
+    ...layOutText(subtitle, column, TEXT_STYLES.secondary),
+  ]);
 }
 
 function layOutBlank(label: string, column: Column): Row {
@@ -82,7 +90,8 @@ function layOutTimelineEntry(entry: TimelineEntryBlock, column: Column, source: 
   const bodyRows = layOutBlocks(entry.blocks, bodyColumn, source);
   // The date is taller than the title, so the first row also holds the first line of the body.
   const leadingRows = stackRows([titleRow, ...bodyRows.slice(0, 1)]);
-  const firstRow = { ...overlayRows([dateRow, leadingRows]), isKeptWithNext: bodyRows[0]?.isKeptWithNext };
+  // A title with nothing under it would read as a stranded heading at the end of a page.
+  const firstRow = { ...overlayRows([dateRow, leadingRows]), isKeptWithNext: bodyRows.length !== 1 };
   const rows: Row[] = [firstRow, ...bodyRows.slice(1).map((row) => ({ ...row, continuationHeader }))];
   return rows.map((row) => ({ ...row, sideRule: ruleColumn }));
 }
@@ -95,6 +104,8 @@ function layOutBlock(block: Block, column: Column, source: PhotoSource): Row[] {
         ...layOutText(block.subtitle, column, TEXT_STYLES.secondary),
         layOutRule(column, 1.25, 7),
       ]);
+    case 'itemHeader':
+      return layOutItemHeader(block.text, block.subtitle, column);
     case 'heading':
       return keepWithNext(layOutText(block.text, column, TEXT_STYLES.heading));
     case 'subheading':
@@ -104,7 +115,7 @@ function layOutBlock(block: Block, column: Column, source: PhotoSource): Row[] {
     case 'paragraph':
     case 'detail':
       return layOutText(block.text, column, TEXT_STYLES.body);
-    case 'note':
+    case 'reference':
       return layOutText(block.text, column, TEXT_STYLES.small);
     case 'summary':
       return layOutSummary(block.fields, column);

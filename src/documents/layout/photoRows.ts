@@ -20,45 +20,49 @@ export interface PhotoSource {
 
 const PHOTO_GAP = 12;
 const MAX_PHOTO_HEIGHT = 220;
-const PLACEHOLDER_ASPECT_RATIO = 4 / 3;
+/** Width divided by height. The limits keep a frame wide enough for its caption and for its neighbor. */
+const ASPECT_RATIOS = { min: 3 / 4, standard: 4 / 3, max: 16 / 9 };
 
-function layOutPlaceholder(text: string, column: Column): Row {
-  const height = column.width / PLACEHOLDER_ASPECT_RATIO;
-  const textRow = stackRows(layOutText(text, insetColumn(column, PHOTO_GAP, PHOTO_GAP), TEXT_STYLES.compact));
+function getFrameAspectRatio(photo: DocumentPhoto | undefined, { images }: PhotoSource): number {
+  const image = photo && images.get(photo.fileName);
+  if (image === undefined) return ASPECT_RATIOS.standard;
+  return Math.min(Math.max(image.width / image.height, ASPECT_RATIOS.min), ASPECT_RATIOS.max);
+}
+
+function layOutFrame(fileName: string, column: Column, height: number, source: PhotoSource): Row {
+  const image = source.images.get(fileName);
+  if (image !== undefined) {
+    return { height, shapes: [{ type: 'image', dataUri: image.dataUri, ...column, y: 0, height }] };
+  }
+  const textColumn = insetColumn(column, PHOTO_GAP, PHOTO_GAP);
+  const textRow = stackRows(layOutText(source.missingPhotoText, textColumn, TEXT_STYLES.compact));
   const { shapes } = overlayRows([textRow], (height - textRow.height) / 2);
   return { height, shapes: [createRectangle(column, 0, height, COLORS.shade), ...shapes] };
 }
 
-function layOutImage(fileName: string, column: Column, { images, missingPhotoText }: PhotoSource): Row {
-  const image = images.get(fileName);
-  if (image === undefined) return layOutPlaceholder(missingPhotoText, column);
-  const scale = Math.min(column.width / image.width, MAX_PHOTO_HEIGHT / image.height);
-  const height = image.height * scale;
-  const { dataUri } = image;
-  return {
-    height,
-    shapes: [{ type: 'image', dataUri, x: column.x, y: 0, width: image.width * scale, height }],
-  };
+/** Returns one or two `photos` side by side at one height, each above its number, caption and date. */
+function layOutPhotoRow(photos: readonly DocumentPhoto[], column: Column, source: PhotoSource): Row {
+  const ratioSum = getFrameAspectRatio(photos[0], source) + getFrameAspectRatio(photos[1], source);
+  const height = Math.min((column.width - PHOTO_GAP) / ratioSum, MAX_PHOTO_HEIGHT);
+  let { x } = column;
+  const cells = photos.map((photo) => {
+    const frameColumn = { x, width: height * getFrameAspectRatio(photo, source) };
+    x += frameColumn.width + PHOTO_GAP;
+    return stackRows([
+      layOutFrame(photo.fileName, frameColumn, height, source),
+      ...addMarginTop(layOutText(photo.label, frameColumn, TEXT_STYLES.compactStrong), 4),
+      ...layOutText(photo.caption, frameColumn, TEXT_STYLES.compact),
+      ...layOutText(photo.dateText, frameColumn, TEXT_STYLES.small),
+    ]);
+  });
+  return { ...overlayRows(cells), marginTop: PHOTO_GAP };
 }
 
-function layOutPhoto(photo: DocumentPhoto, column: Column, source: PhotoSource): Row {
-  return stackRows([
-    layOutImage(photo.fileName, column, source),
-    ...addMarginTop(layOutText(photo.label, column, TEXT_STYLES.compactStrong), 4),
-    ...layOutText(photo.caption, column, TEXT_STYLES.compact),
-    ...layOutText(photo.dateText, column, TEXT_STYLES.small),
-  ]);
-}
-
-/** Returns `photos` two to a row, uncropped, each above its number, caption and date. */
+/** Returns `photos` two to a row. A photo is scaled to fit its frame and never cropped. */
 export function layOutPhotos(photos: readonly DocumentPhoto[], column: Column, source: PhotoSource): Row[] {
-  const width = (column.width - PHOTO_GAP) / 2;
-  const cells = photos.map((photo, index) =>
-    layOutPhoto(photo, { x: column.x + (index % 2) * (width + PHOTO_GAP), width }, source),
-  );
   const rows: Row[] = [];
-  for (let index = 0; index < cells.length; index += 2) {
-    rows.push({ ...overlayRows(cells.slice(index, index + 2)), marginTop: PHOTO_GAP });
+  for (let index = 0; index < photos.length; index += 2) {
+    rows.push(layOutPhotoRow(photos.slice(index, index + 2), column, source));
   }
   return rows;
 }

@@ -1,6 +1,5 @@
 import type { Field, TableBlock, TableCell } from '../content';
 import {
-  addMarginTop,
   COLORS,
   type Column,
   createRectangle,
@@ -87,9 +86,6 @@ export function layOutFields(fields: readonly Field[], column: Column): Row[] {
       layOutText(label, { ...column, width: FIELD_LABEL_WIDTH }, TEXT_STYLES.secondary),
     );
     const valueRows = layOutText(value, insetColumn(column, FIELD_LABEL_WIDTH), TEXT_STYLES.body);
-    return addMarginTop(
-      valueRows.map((row, index) => (index === 0 ? { ...row, ...overlayRows([labelRow, row]) } : row)),
-      2,
-    );
+    return valueRows.map((row, index) => (index === 0 ? { ...row, ...overlayRows([labelRow, row]) } : row));
   });
 }
