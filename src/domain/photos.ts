@@ -1,6 +1,9 @@
+import { format } from 'date-fns/format';
+import type { TFunction } from 'i18next';
 import type { z } from 'zod';
 
-import type { IsoDateTime } from './isoDate';
+import { formatMediumDate } from './dateFormat';
+import { type IsoDateTime, toLocalIsoDate } from './isoDate';
 import { type CitationRecord, type Photo, photoSchema } from './model';
 
 export const MAX_PHOTO_EDGE = 2048;
@@ -12,7 +15,7 @@ export type PhotoContent = z.infer<typeof photoContentSchema>;
 
 export type PhotoSource = 'camera' | 'library';
 
-interface Size {
+export interface Size {
   width: number;
   height: number;
 }
@@ -44,4 +47,13 @@ export function setPhotoCaption<Item extends PhotoContent>(
   caption: string,
 ): Item[] {
   return photos.map((photo) => (photo.id === photoId ? { ...photo, caption } : photo));
+}
+
+/** Returns "Taken Jul 1, 2025 at 10:00 AM", or "Added …" when the capture time is unknown. */
+export function formatPhotoTime({ takenAt, takenAtSource }: PhotoContent, t: TFunction): string {
+  const instant = new Date(takenAt);
+  return t(takenAtSource === 'import' ? 'photos.addedAt' : 'photos.takenAt', {
+    date: formatMediumDate(toLocalIsoDate(instant)),
+    time: format(instant, 'h:mm a'),
+  });
 }

@@ -1,5 +1,5 @@
 import { File } from 'expo-file-system';
-import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
+import { SaveFormat } from 'expo-image-manipulator';
 import {
   getPendingResultAsync,
   type ImagePickerResult,
@@ -9,7 +9,8 @@ import {
 } from 'expo-image-picker';
 
 import type { IsoDateTime } from '../domain/isoDate';
-import { getResizeTarget, MAX_PHOTO_EDGE, parseExifDateTime, type PhotoSource } from '../domain/photos';
+import { MAX_PHOTO_EDGE, parseExifDateTime, type PhotoSource } from '../domain/photos';
+import { renderFittedImage } from './fittedImage';
 
 /** A temporary file in any image format, which can still contain location data. */
 export interface PickedImage {
@@ -64,20 +65,6 @@ async function pickLibraryImages(): Promise<PickedImage[]> {
   );
 }
 
-/** Reads the size from the decoded image, because the picker's size can predate the EXIF rotation. */
-async function renderFittedImage(uri: string): Promise<ImageRef> {
-  const context = ImageManipulator.manipulate(uri);
-  try {
-    const original = await context.renderAsync();
-    const resizeTarget = getResizeTarget(original, MAX_PHOTO_EDGE);
-    if (resizeTarget === null) return original;
-    original.release();
-    return await context.resize(resizeTarget).renderAsync();
-  } finally {
-    context.release();
-  }
-}
-
 export const devicePhotoCapture: PhotoCapture = {
   pickImages: (source) => (source === 'camera' ? pickCameraImages() : pickLibraryImages()),
 
@@ -87,7 +74,7 @@ export const devicePhotoCapture: PhotoCapture = {
   },
 
   async encodeImage({ uri }) {
-    const image = await renderFittedImage(uri).catch(() => null);
+    const image = await renderFittedImage(uri, MAX_PHOTO_EDGE).catch(() => null);
     try {
       if (image === null) return null;
       return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;

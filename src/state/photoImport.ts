@@ -15,15 +15,17 @@ export interface ImportResult {
   unwrittenCount: number;
 }
 
-interface ImportOptions {
-  /** Null when the source is unknown. */
-  source: PhotoSource | null;
+export interface ImportOptions {
+  /** Absent for a recovered result, whose source is unknown. */
+  source?: PhotoSource;
+  /** Skips the remaining images. Those already stored are still returned. */
+  signal?: AbortSignal;
   onProgress?: (progress: ImportProgress) => void;
 }
 
 function getCaptureTime(
   { exifTakenAt }: PickedImage,
-  source: PhotoSource | null,
+  source: PhotoSource | undefined,
   now: Date,
 ): Pick<PhotoContent, 'takenAt' | 'takenAtSource'> {
   if (source === 'camera') return { takenAt: now.toISOString(), takenAtSource: 'camera' };
@@ -35,10 +37,11 @@ function getCaptureTime(
 export async function storeImages(
   { clock, createId, files, photoCapture }: CoreServices & { photoCapture: PhotoCapture },
   images: readonly PickedImage[],
-  { source, onProgress }: ImportOptions,
+  { source, signal, onProgress }: ImportOptions = {},
 ): Promise<ImportResult> {
   const result: ImportResult = { photos: [], unreadableCount: 0, unwrittenCount: 0 };
   for (const [index, image] of images.entries()) {
+    if (signal?.aborted) break;
     onProgress?.({ completedCount: index, totalCount: images.length });
     try {
       const jpegUri = await photoCapture.encodeImage(image);

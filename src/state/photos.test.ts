@@ -21,7 +21,7 @@ async function launchApp(services: FakeCoreServices, entitlement: Entitlement = 
   const onProgress = jest.fn();
 
   async function importPhotos(source: PhotoSource) {
-    const result = await state.importPhotos(source, { citationId }, onProgress);
+    const result = await state.importPhotos(source, { citationId }, { onProgress });
     if (result === 'denied') throw new Error(`source ${source} was denied`);
     return result;
   }
@@ -88,6 +88,14 @@ describe('importPhotos', () => {
     expect(await importPhotos('library')).toEqual({ photos: [], unreadableCount: 0, unwrittenCount: 3 });
   });
 
+  test('returns the images stored before an abort', async () => {
+    const { state } = await loadFixture();
+    const controller = new AbortController();
+    const options = { signal: controller.signal, onProgress: () => controller.abort() };
+
+    expect(await state.importPhotos('library', { citationId }, options)).toMatchObject({ photos: [{}] });
+  });
+
   test('rejects on the free tier', async () => {
     const { importPhotos } = await loadFixture('free');
 
@@ -127,7 +135,7 @@ describe('recoverPendingPhoto', () => {
   async function relaunchBehindCamera(fixture: Awaited<ReturnType<typeof loadFixture>>, owner: PhotoOwner) {
     await new Promise<void>((resolveOpened) => {
       fixture.photoCapture.pickImages = () => new Promise(() => resolveOpened());
-      void fixture.state.importPhotos('camera', owner, jest.fn());
+      void fixture.state.importPhotos('camera', owner);
     });
     const relaunched = await launchApp(fixture.services);
     relaunched.photoCapture.pendingImageCount = 1;

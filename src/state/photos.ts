@@ -11,7 +11,7 @@ import {
   savePendingPhotoOwner,
 } from '../storage/pendingPhotoOwner';
 import type { CoreState } from './coreState';
-import { type ImportProgress, type ImportResult, storeImages } from './photoImport';
+import { type ImportOptions, type ImportResult, storeImages } from './photoImport';
 
 export interface PhotoState {
   /**
@@ -21,7 +21,7 @@ export interface PhotoState {
   importPhotos(
     source: PhotoSource,
     owner: PhotoOwner,
-    onProgress: (progress: ImportProgress) => void,
+    options?: Omit<ImportOptions, 'source'>,
   ): Promise<ImportResult | 'denied'>;
   /** Deletes the files of `photos` when the write fails. */
   attachCitationPhotos(citationId: string, photos: readonly PhotoContent[]): Promise<void>;
@@ -71,21 +71,21 @@ export function createPhotoState(
   async function attachPendingImages(owner: PhotoOwner): Promise<number> {
     const images = await photoCapture.getPendingImages();
     if (images.length === 0) return 0;
-    const { photos } = await storeImages(importServices, images, { source: null });
+    const { photos } = await storeImages(importServices, images);
     if (photos.length === 0) throw new Error(`None of ${images.length} pending images could be stored`);
     await attachPhotos(owner, photos);
     return photos.length;
   }
 
   return {
-    async importPhotos(source, owner, onProgress) {
+    async importPhotos(source, owner, options) {
       const { records } = recordStore.getState();
       assertFeatureAllowed('photos', { entitlement: getEntitlement(), records });
       await savePendingPhotoOwner(keyValueStorage, owner);
       const images = await photoCapture
         .pickImages(source)
         .finally(() => deletePendingPhotoOwner(keyValueStorage));
-      return images === 'denied' ? images : storeImages(importServices, images, { source, onProgress });
+      return images === 'denied' ? images : storeImages(importServices, images, { ...options, source });
     },
 
     attachCitationPhotos: (citationId, photos) => attachPhotos({ citationId }, photos),
