@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
   title: { marginTop: spacing.xxl, textAlign: 'center' },
   message: { maxWidth: 340, marginTop: spacing.sm, textAlign: 'center' },
-  footer: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   failure: {
     flexDirection: 'row',
     alignItems: 'center',
