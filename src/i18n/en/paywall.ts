@@ -77,7 +77,7 @@ export const paywall = {
     },
     nothing_to_restore: {
       title: 'Nothing to restore',
-      message: 'This {{store}} account has no active Pro purchase. Check that it is the one you bought with.',
+      message: 'This {{store}} account has no active Pro purchase. Did you buy with another one?',
     },
   },
   success: 'CiteClock Pro is on',
