@@ -21,3 +21,8 @@ export interface LetterInput {
   includesObjections: boolean;
   today: IsoDate;
 }
+
+/** Returns the type that a route parameter names. The default is the notice of contest. */
+export function parseLetterType(value: string | undefined): LetterType {
+  return LETTER_TYPES.find((type) => type === value) ?? 'contest';
+}

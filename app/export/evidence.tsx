@@ -1,0 +1,2 @@
+export { ScreenErrorFallback as ErrorBoundary } from '../../src/components/ScreenErrorFallback';
+export { EvidenceScreen as default } from '../../src/features/export/evidence/EvidenceScreen';
