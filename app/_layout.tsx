@@ -7,6 +7,7 @@ import { DialogOutlet } from '../src/components/DialogOutlet';
 import { LaunchGate } from '../src/components/LaunchGate';
 import { ToastOutlet } from '../src/components/ToastOutlet';
 import { LockGate } from '../src/features/lock/LockGate';
+import { useReminderNavigation } from '../src/hooks/useReminderNavigation';
 import { usePalette } from '../src/theme/palette';
 import { buildPaperTheme } from '../src/theme/paperTheme';
 
@@ -16,6 +17,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 function RootNavigator(): ReactElement {
   const palette = usePalette();
   const paperTheme = useMemo(() => buildPaperTheme(palette), [palette]);
+  useReminderNavigation();
   return (
     <PaperProvider theme={paperTheme}>
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.background } }} />
