@@ -1,0 +1,2 @@
+export { ScreenErrorFallback as ErrorBoundary } from '../../src/components/ScreenErrorFallback';
+export { PrivacyScreen as default } from '../../src/features/settings/legal/LegalScreen';

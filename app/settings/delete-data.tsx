@@ -1,0 +1,2 @@
+export { ScreenErrorFallback as ErrorBoundary } from '../../src/components/ScreenErrorFallback';
+export { DeleteDataScreen as default } from '../../src/features/settings/deleteData/DeleteDataScreen';

@@ -1,0 +1,112 @@
+import type { Page } from '@playwright/test';
+
+import { SAMPLE_IDS } from '../../dev/sampleIds';
+import { tap, typeText } from '../support/preview';
+import type { ScreenState } from '../support/screenStates';
+
+const HARBOR_SITE_URL = `/settings/sites/${SAMPLE_IDS.harborSite}`;
+
+async function pickState(page: Page, stateName: string) {
+  await tap(page, /^State,/);
+  await typeText(page, 'Search', stateName);
+  await tap(page, new RegExp(`^${stateName},`), 'radio');
+}
+
+async function openUnusedSite(page: Page) {
+  await tap(page, 'Delete citation');
+  await tap(page, 'Delete');
+  await tap(page, /^Settings/, 'tab');
+  await tap(page, /^Sites,/);
+  await tap(page, /^Main shop,/);
+}
+
+const UNUSED_SITE_URL = `/citation/${SAMPLE_IDS.hazardCitation}?scenario=sample`;
+
+export const states: ScreenState[] = [
+  { name: 'settings-free', url: '/settings?scenario=sample' },
+  { name: 'settings-empty', url: '/settings?scenario=empty' },
+  { name: 'settings-full', url: '/settings?scenario=full' },
+  { name: 'settings-over-limit', url: '/settings?scenario=medium' },
+  { name: 'settings-pro', url: '/settings?scenario=long&entitlement=pro' },
+  { name: 'settings-no-biometrics', url: '/settings?authentication=no-biometrics' },
+  { name: 'settings-lock-on', url: '/settings', prepare: (page) => tap(page, 'App lock', 'switch') },
+  {
+    name: 'settings-restoring',
+    url: '/settings?store=slow',
+    prepare: (page) => tap(page, 'Restore purchases'),
+  },
+  {
+    name: 'settings-restore-unreachable',
+    url: '/settings?store=unreachable',
+    prepare: (page) => tap(page, 'Restore purchases'),
+  },
+  {
+    name: 'reminders-denied',
+    url: '/?scenario=sample&notifications=denied',
+    prepare: (page) => page.getByText('Reminders are off').waitFor(),
+  },
+  {
+    name: 'reminders-failed',
+    url: '/?scenario=sample&notifications=failing',
+    prepare: (page) => page.getByText("Some reminders couldn't be set").waitFor(),
+  },
+  {
+    name: 'settings-leads-contest',
+    url: '/settings/contest-reminders?scenario=sample',
+    prepare: (page) => page.getByText('Next reminder').waitFor(),
+  },
+  {
+    name: 'settings-leads-none',
+    url: '/settings/abatement-reminders?scenario=sample',
+    async prepare(page) {
+      await tap(page, '3 days before', 'checkbox');
+      await tap(page, '1 day before', 'checkbox');
+    },
+  },
+  {
+    name: 'settings-leads-denied',
+    url: '/settings/contest-reminders?notifications=denied',
+    prepare: (page) => page.getByText('Reminders are off').last().waitFor(),
+  },
+  { name: 'settings-sites', url: '/settings/sites?scenario=sample' },
+  { name: 'settings-sites-empty', url: '/settings/sites?scenario=empty' },
+  { name: 'settings-sites-long', url: '/settings/sites?scenario=long' },
+  { name: 'settings-site-editor', url: `${HARBOR_SITE_URL}?scenario=sample` },
+  {
+    name: 'settings-site-editor-long',
+    url: '/settings/sites?scenario=long',
+    prepare: (page) => tap(page, /^Northwest/),
+  },
+  {
+    name: 'settings-site-errors',
+    url: `${HARBOR_SITE_URL}?scenario=sample`,
+    async prepare(page) {
+      await typeText(page, 'Site name', 'main shop');
+      await pickState(page, 'Minnesota');
+      await tap(page, 'Save');
+    },
+  },
+  {
+    name: 'settings-site-issuer',
+    url: `${HARBOR_SITE_URL}?scenario=sample`,
+    async prepare(page) {
+      await pickState(page, 'Minnesota');
+      await tap(page, 'Minnesota state plan');
+    },
+  },
+  {
+    name: 'settings-site-becomes-federal',
+    url: `/settings/sites/${SAMPLE_IDS.plantSite}?scenario=state`,
+    prepare: (page) => pickState(page, 'Texas'),
+  },
+  { name: 'settings-site-unused', url: UNUSED_SITE_URL, prepare: openUnusedSite },
+  { name: 'settings-delete-data', url: '/settings/delete-data?scenario=sample' },
+  {
+    name: 'settings-delete-data-confirmed',
+    url: '/settings/delete-data?scenario=sample',
+    prepare: (page) => typeText(page, 'Type DELETE to confirm', 'DELETE'),
+  },
+  { name: 'legal-disclaimers', url: '/legal/disclaimers' },
+  { name: 'legal-terms', url: '/legal/terms' },
+  { name: 'legal-privacy', url: '/legal/privacy' },
+];
