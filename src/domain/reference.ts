@@ -50,7 +50,7 @@ export const REFERENCE_ARTICLES = [
   ...alternativeData,
 ] as readonly ReferenceArticle[];
 
-/** OSHA's ten most cited standards in fiscal year 2025 (preliminary figures). */
+/** OSHA's ten most cited standards in fiscal year 2025 (preliminary figures), most cited first. */
 export const MOST_CITED_SECTIONS: readonly string[] = [
   '1926.501',
   '1910.1200',
@@ -63,6 +63,9 @@ export const MOST_CITED_SECTIONS: readonly string[] = [
   '1926.102',
   '1910.212',
 ];
+
+/** The free alternative that leads to the plans of the user's sites. */
+export const SITE_PLANS_ARTICLE_ID = 'alternative-state-plan';
 
 const articlesById = new Map(REFERENCE_ARTICLES.map((article) => [article.id, article]));
 const articlesBySection = new Map(REFERENCE_ARTICLES.map((article) => [article.section, article]));

@@ -1,6 +1,6 @@
 import { MAX_LENGTHS } from './model';
 
-const GENERAL_DUTY_SECTION = '5(a)(1)';
+export const GENERAL_DUTY_SECTION = '5(a)(1)';
 
 /** `1926.501`, also with another separator, and the zero-padded form of OSHA's website, `19260501`. */
 const CFR_PATTERN = /(?:^|[^\d.]|\D\.)(19[0-2]\d)(?:(?:\s*[.,-]\s*|\s+)(\d{1,4})|(\d{4}))(?!\d)/;
@@ -32,4 +32,11 @@ export function normalizeStandardSection(text: string): string {
   const isTooLong = text.length > MAX_LENGTHS.standardSection;
   const isGeneralDuty = parseSectionNumber(text) === GENERAL_DUTY_SECTION;
   return isTooLong && isGeneralDuty ? `Section ${GENERAL_DUTY_SECTION}` : text;
+}
+
+/** Returns the address of the text of `section`, a result of `parseSectionNumber`, on OSHA's website. */
+export function getOfficialTextUrl(section: string): string {
+  return section === GENERAL_DUTY_SECTION
+    ? 'https://www.osha.gov/laws-regs/oshact/section5-duties'
+    : `https://www.osha.gov/laws-regs/regulations/standardnumber/${section.slice(0, 4)}/${section}`;
 }

@@ -1,0 +1,2 @@
+export { ScreenErrorFallback as ErrorBoundary } from '../../src/components/ScreenErrorFallback';
+export { ArticleScreen as default } from '../../src/features/reference/ArticleScreen';
