@@ -1,0 +1,2 @@
+export { ScreenErrorFallback as ErrorBoundary } from '../../src/components/ScreenErrorFallback';
+export { EditAbatementScreen as default } from '../../src/features/abatement/editor/EditAbatementScreen';
