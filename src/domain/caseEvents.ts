@@ -18,7 +18,7 @@ export function findContestSentDate(caseEvents: readonly CaseEvent[], citationId
   return dates.sort(compareDates)[0] ?? null;
 }
 
-export function getAnswerDueDate(complaint: CaseEvent): IsoDate {
+export function getAnswerDueDate(complaint: Pick<CaseEvent, 'eventOn'>): IsoDate {
   return addCalendarDays(complaint.eventOn, ANSWER_DAY_COUNT);
 }
 

@@ -76,3 +76,19 @@ export function findNextDueDate(dueDates: readonly DueDate[], today: IsoDate): D
     findEarliestDueDate(upcoming.filter(({ kind }) => kind === 'contest')) ?? findEarliestDueDate(upcoming)
   );
 }
+
+/** Returns the earliest duty before `today` that is still open. A past contest deadline or appointment is not one. */
+export function findPastDueDate(dueDates: readonly DueDate[], today: IsoDate): DueDate | undefined {
+  return findEarliestDueDate(
+    dueDates.filter(
+      ({ kind, date }) =>
+        date < today && (kind === 'abatement' || kind === 'certification' || kind === 'answer'),
+    ),
+  );
+}
+
+/** Returns the route of the screen that shows `dueDate`. */
+export function getDueDateRoute({ kind, targetId }: DueDate): string {
+  if (kind === 'contest') return `/citation/${targetId}`;
+  return kind === 'abatement' || kind === 'certification' ? `/correction/${targetId}` : `/event/${targetId}`;
+}

@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
 import type { IsoDate } from '../domain/isoDate';
-import type { Entitlement, Settings } from '../domain/model';
+import type { Citation, Entitlement, Settings } from '../domain/model';
 import type { Records } from '../domain/records';
 import type { Services } from '../services/services';
 import type { AppState } from '../state/appState';
@@ -27,6 +27,10 @@ export function useRecordState<Value>(selector: (state: RecordState) => Value): 
 
 export function useRecords(): Records {
   return useRecordState((state) => state.records);
+}
+
+export function useCitation(citationId = ''): Citation | undefined {
+  return useRecordState((state) => state.records.citationRecords.get(citationId)?.citation);
 }
 
 export function useSettings(): Settings {

@@ -1,14 +1,13 @@
 export const inspection = {
   title: 'Inspection',
   number: 'Inspection {{inspectionNo}}',
-  issued: 'Issued {{date}}',
   items: 'Items',
   addItem: 'Add another item',
   addItemHint: 'Same inspection and dates',
   evidencePdf: 'Evidence PDF',
   letterDraft: 'Letter draft',
-  mismatch:
-    "These items don't share one deadline: {{dates}}. The earliest is shown. Edit an item to correct its received date.",
+  mismatchTitle: "This inspection's dates don't match",
+  mismatch: 'Its items show: {{dates}}. Edit an item to correct its received date.',
   mismatchEntry: 'received {{receivedOn}}, due {{deadline}}',
   proposedTotal: 'Proposed',
   finalTotal: 'Final',
@@ -19,14 +18,14 @@ export const inspection = {
   timeline: {
     title: 'Timeline',
     addEvent: 'Add event',
-    editEvent: 'Edit event: {{title}}',
-    allItems: 'All items',
-    itemCount: '{{count}} items',
     doesNotPause: "Doesn't pause the deadline",
     afterDeadline: 'After the contest deadline',
+    showMore: 'Show more ({{count}})',
+    byDate: 'By {{date}}',
+    onHold: 'On hold',
+    proofRequired: 'Proof must go with it',
     answerRule: '21 days after the complaint was served',
     correctedDuringInspection: 'Corrected during inspection',
-    showAll: 'Show all {{count}} entries',
   },
   event: {
     newTitle: 'New event',
@@ -46,6 +45,8 @@ export const inspection = {
     contestAfterDeadline: 'This is after the contest deadline, {{date}}.',
     answerHint:
       'An answer is due {{date}}, 21 days after service. Reminders run until you record it as sent.',
+    stateAnswerHint:
+      'A state plan sets its own time to answer, so no date is counted here. Check the complaint.',
     settlementHint: "After saving, record each item's outcome on its own page.",
     delete: 'Delete event',
     deleted: 'Event deleted',
@@ -70,6 +71,7 @@ export const inspection = {
     finalSection: 'How it ended',
     finalPenalty: 'Final penalty',
     finalClassification: 'Final classification',
+    result: 'Result',
     keptHint: 'The proposed penalty and classification stay on the record.',
     withdrawnHint: 'A withdrawn item counts as $0, and its reminders stop.',
   },

@@ -1,0 +1,2 @@
+export { ScreenErrorFallback as ErrorBoundary } from '../../../src/components/ScreenErrorFallback';
+export { OutcomeEditorScreen as default } from '../../../src/features/inspection/OutcomeEditorScreen';

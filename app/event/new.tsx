@@ -1,0 +1,2 @@
+export { ScreenErrorFallback as ErrorBoundary } from '../../src/components/ScreenErrorFallback';
+export { NewEventScreen as default } from '../../src/features/inspection/EventEditorScreens';

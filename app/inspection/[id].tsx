@@ -1,0 +1,2 @@
+export { ScreenErrorFallback as ErrorBoundary } from '../../src/components/ScreenErrorFallback';
+export { InspectionScreen as default } from '../../src/features/inspection/InspectionScreen';

@@ -1,0 +1,100 @@
+import type { TFunction } from 'i18next';
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { formatCountdown, getCountdown, isDeadlineEstimated, type Urgency } from '../domain/countdown';
+import { formatWeekdayDate } from '../domain/dateFormat';
+import type { IsoDate } from '../domain/isoDate';
+import type { Citation } from '../domain/model';
+import { createStyleHook } from '../theme/palette';
+import { navy, spacing } from '../theme/tokens';
+import { AppText } from './AppText';
+import { CountdownRing } from './CountdownRing';
+import { NavyPanel } from './NavyPanel';
+
+export interface CountdownCardContent {
+  caption: string;
+  title: string;
+  lines: string[];
+  segmentCount: number;
+  litCount: number;
+  urgency: Urgency;
+  /** Replaces the number in the ring. */
+  icon?: LucideIcon;
+}
+
+export function buildContestCardContent(
+  citation: Citation,
+  today: IsoDate,
+  t: TFunction,
+): CountdownCardContent {
+  const countdown = getCountdown(citation, today);
+  return {
+    caption: t('dueDateKind.contest'),
+    title: formatWeekdayDate(citation.contestDeadline, today),
+    lines: [
+      formatCountdown(countdown, t),
+      ...(isDeadlineEstimated(citation) ? [t('countdown.estimated')] : []),
+    ],
+    segmentCount: countdown.totalDayCount,
+    litCount: countdown.remainingDayCount,
+    urgency: countdown.urgency,
+    icon: citation.contestDeadline < today ? CalendarX : undefined,
+  };
+}
+
+export function CountdownCard(content: CountdownCardContent): ReactElement {
+  const { caption, title, lines, segmentCount, litCount, urgency, icon: Icon } = content;
+  const styles = useStyles();
+  const color = navy.ring[urgency];
+  const centerColor = urgency === 'critical' && litCount === 0 ? color : navy.text;
+  return (
+    <NavyPanel style={styles.card}>
+      <View style={styles.text}>
+        <AppText variant="sectionTitle" color={navy.textSecondary} maxFontSizeMultiplier={1.4}>
+          {caption}
+        </AppText>
+        <AppText variant="display" color={navy.text} maxFontSizeMultiplier={1.4}>
+          {title}
+        </AppText>
+        {lines.map((line, index) => (
+          <AppText
+            key={line}
+            variant={index === 0 ? 'body' : 'secondary'}
+            color={navy.textSecondary}
+            maxFontSizeMultiplier={1.6}
+          >
+            {line}
+          </AppText>
+        ))}
+      </View>
+      <CountdownRing segmentCount={segmentCount} litCount={litCount} color={color}>
+        {Icon ? (
+          <Icon size={30} color={color} />
+        ) : (
+          <AppText
+            variant={litCount > 99 ? 'heading' : 'ringNumber'}
+            color={centerColor}
+            maxFontSizeMultiplier={1}
+          >
+            {litCount}
+          </AppText>
+        )}
+      </CountdownRing>
+    </NavyPanel>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.lg,
+    borderWidth: 1,
+    borderColor: palette.border,
+  },
+  text: { flex: 1, gap: 2 },
+}));

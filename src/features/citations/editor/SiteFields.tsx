@@ -1,0 +1,136 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { ChoiceField } from '../../../components/form/ChoiceField';
+import { PickerField, STATE_OPTIONS } from '../../../components/form/PickerField';
+import { TextField } from '../../../components/form/TextField';
+import { OptionSheet } from '../../../components/OptionSheet';
+import { RoundButton } from '../../../components/RoundButton';
+import { FEDERAL } from '../../../domain/contestDeadline';
+import { getDefaultIssuer } from '../../../domain/forms/citationForm';
+import { MAX_LENGTHS } from '../../../domain/model';
+import { isFeatureAllowed } from '../../../domain/planLimits';
+import { findSiteByName } from '../../../domain/sites';
+import { findStateName, findStatePlan } from '../../../domain/statePlans';
+import { useEntitlement, useRecords } from '../../../hooks/useAppState';
+import { formatIssuer } from '../formatIssuer';
+import type { CitationFormProps } from './citationFormTypes';
+
+function IssuerField({ form }: CitationFormProps): ReactElement | null {
+  const { t } = useTranslation();
+  const [stateCode, issuer] = useWatch({
+    control: form.control,
+    name: ['siteStateCode', 'issuingAuthority'],
+  });
+  const plan = findStatePlan(issuer) ?? findStatePlan(stateCode);
+  if (plan === undefined) return null;
+  return (
+    <ChoiceField
+      control={form.control}
+      name="issuingAuthority"
+      label={t('citations.editor.issuer')}
+      hint={
+        plan.coverage === 'public_only'
+          ? t('citations.editor.publicOnlyHint', { state: plan.name })
+          : t('citations.editor.issuerHint')
+      }
+      choices={[FEDERAL, plan.stateCode].map((value) => ({ value, label: formatIssuer(value, t) }))}
+      onChoiceChange={() => form.setValue('contestDeadlineOverride', null)}
+    />
+  );
+}
+
+/** The site, its state while that is unknown, and the issuer where the state has a plan. */
+export function SiteFields({ form }: CitationFormProps): ReactElement {
+  const { t } = useTranslation();
+  const records = useRecords();
+  const entitlement = useEntitlement();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { control } = form;
+  const [id, siteName] = useWatch({ control, name: ['id', 'siteName'] });
+  const site = findSiteByName(records.sites, siteName);
+  const needsPro =
+    site === undefined &&
+    siteName.trim() !== '' &&
+    !isFeatureAllowed('sites', { entitlement, records, movedCitationIds: [id] });
+
+  function resetIssuer(stateCode: string | null): void {
+    form.setValue('issuingAuthority', getDefaultIssuer(stateCode), {
+      shouldValidate: form.formState.isSubmitted,
+    });
+    form.setValue('contestDeadlineOverride', null);
+  }
+
+  function adoptSiteState(name: string): void {
+    const matchedSite = findSiteByName(records.sites, name);
+    if (matchedSite === undefined || matchedSite.stateCode === form.getValues('siteStateCode')) return;
+    form.setValue('siteStateCode', matchedSite.stateCode);
+    resetIssuer(matchedSite.stateCode);
+  }
+
+  function selectSite(name: string): void {
+    form.setValue('siteName', name, { shouldValidate: true });
+    adoptSiteState(name);
+  }
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
+
+  return (
+    <>
+      <TextField
+        control={control}
+        name="siteName"
+        label={t('citations.editor.site')}
+        placeholder={t('citations.editor.sitePlaceholder')}
+        hint={needsPro ? t('citations.editor.secondSiteHint') : undefined}
+        maxLength={MAX_LENGTHS.siteName}
+        autoCapitalize="words"
+        autoCorrect={false}
+        onTextChange={adoptSiteState}
+        onNext={() => form.setFocus('inspectionNo')}
+        accessory={
+          records.sites.length > 0 && (
+            <RoundButton
+              variant="plain"
+              icon={ChevronDown}
+              label={t('citations.editor.pickSite')}
+              onPress={openSheet}
+            />
+          )
+        }
+      />
+      {!site?.stateCode && (
+        <PickerField
+          isOptional
+          control={control}
+          name="siteStateCode"
+          label={t('citations.editor.state')}
+          placeholder={t('citations.editor.statePlaceholder')}
+          hint={t('citations.editor.stateHint')}
+          options={STATE_OPTIONS}
+          onValueChange={resetIssuer}
+        />
+      )}
+      <IssuerField form={form} />
+      {isSheetOpen && (
+        <OptionSheet
+          title={t('citations.editor.site')}
+          options={records.sites.map(({ name, stateCode }) => ({
+            value: name,
+            label: name,
+            detail: findStateName(stateCode),
+          }))}
+          selectedValue={site?.name ?? null}
+          onSelect={selectSite}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,114 @@
+import { useTranslation } from 'react-i18next';
+
+import type { CitationSave } from '../../../domain/changes/citationChanges';
+import { formatWeekdayDate } from '../../../domain/dateFormat';
+import type { CitationFormValues } from '../../../domain/forms/citationForm';
+import { requireValue } from '../../../domain/forms/fieldRules';
+import {
+  findConflictingItem,
+  listChangedInspectionGroups,
+  type SharedFieldGroup,
+  shouldConfirmReceivedDate,
+} from '../../../domain/forms/sharedFields';
+import { useRecords, useToday } from '../../../hooks/useAppState';
+import { useFeedback } from '../../../hooks/useFeedback';
+
+interface QuestionContext {
+  initialValues: CitationFormValues;
+  /** The other items of the inspection that the editor opened on. */
+  siblingIds: readonly string[];
+  isNew: boolean;
+}
+
+/**
+ * Returns a function that asks what a save needs to know to keep one right deadline per inspection. It resolves to
+ * null when the user goes back to the form.
+ */
+export function useSaveQuestions(
+  context: QuestionContext,
+): (values: CitationFormValues) => Promise<CitationSave | null> {
+  const { initialValues, siblingIds, isNew } = context;
+  const { t } = useTranslation();
+  const { askChoice, askConfirmation } = useFeedback();
+  const records = useRecords();
+  const today = useToday();
+  const count = siblingIds.length + 1;
+
+  async function resolveConflict(values: CitationFormValues): Promise<CitationFormValues | null> {
+    const conflict = findConflictingItem(records, values, [values.id, ...siblingIds]);
+    if (conflict === undefined) return values;
+    const { receivedOn, issuingAuthority, contestDeadlineOverride, contestDeadline } = conflict;
+    const adoptedValues = {
+      ...values,
+      receivedOn,
+      issuingAuthority,
+      contestDeadlineOverride,
+      isReceivedOnConfirmed: true,
+    };
+    return askChoice({
+      title: t('citations.confirmConflict.title'),
+      message: t('citations.confirmConflict.message', {
+        receivedOn: formatWeekdayDate(receivedOn, today),
+        deadline: formatWeekdayDate(contestDeadline, today),
+      }),
+      choices: [
+        { value: adoptedValues, label: t('citations.confirmConflict.adopt'), variant: 'primary' },
+        { value: values, label: t('citations.confirmConflict.keep'), variant: 'outline' },
+      ],
+      cancelLabel: t('common.cancel'),
+    });
+  }
+
+  async function confirmReceivedDate(values: CitationFormValues): Promise<boolean> {
+    if (!shouldConfirmReceivedDate(values)) return true;
+    const date = formatWeekdayDate(requireValue(values.receivedOn, 'receivedOn'), today);
+    return askConfirmation({
+      title:
+        values.receivedOn === today
+          ? t('citations.confirmReceived.todayTitle')
+          : t('citations.confirmReceived.title', { date }),
+      message: t('citations.confirmReceived.message', {
+        issuedOn: formatWeekdayDate(requireValue(values.issuedOn, 'issuedOn'), today),
+      }),
+      confirmLabel: t('citations.confirmReceived.confirm'),
+      cancelLabel: t('citations.confirmReceived.cancel'),
+    });
+  }
+
+  /** Resolves to those of `groups` that the siblings should receive. */
+  async function askSharedGroups(
+    groups: SharedFieldGroup[],
+    title: string,
+    message: string,
+  ): Promise<SharedFieldGroup[] | null> {
+    if (groups.length === 0 || siblingIds.length === 0) return [];
+    return askChoice({
+      title,
+      message,
+      choices: [
+        { value: groups, label: t('citations.confirmShared.all'), variant: 'primary' },
+        { value: [], label: t('citations.confirmShared.one'), variant: 'outline' },
+      ],
+      cancelLabel: t('common.cancel'),
+    });
+  }
+
+  return async (enteredValues) => {
+    const values = await resolveConflict(enteredValues);
+    if (values === null || !(await confirmReceivedDate(values))) return null;
+
+    const inspectionGroups = await askSharedGroups(
+      listChangedInspectionGroups(values, initialValues),
+      t('citations.confirmShared.title', { count }),
+      t('citations.confirmShared.detailsMessage'),
+    );
+    if (inspectionGroups === null) return null;
+
+    const statusGroups = await askSharedGroups(
+      !isNew && values.contestStatus !== initialValues.contestStatus ? ['status'] : [],
+      t('citations.confirmShared.statusTitle', { count, status: t(`contestStatus.${values.contestStatus}`) }),
+      t('citations.confirmShared.statusMessage'),
+    );
+    return statusGroups && { values, siblingIds, sharedGroups: [...inspectionGroups, ...statusGroups] };
+  };
+}

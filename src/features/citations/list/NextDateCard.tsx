@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
+import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  buildContestCardContent,
+  CountdownCard,
+  type CountdownCardContent,
+} from '../../../components/CountdownCard';
+import { Touchable } from '../../../components/Touchable';
+import { getUrgency } from '../../../domain/countdown';
+import { formatWeekdayDate } from '../../../domain/dateFormat';
+import {
+  type DueDate,
+  findNextDueDate,
+  findPastDueDate,
+  getDueDateRoute,
+  listDueDates,
+} from '../../../domain/dueDates';
+import { countCalendarDays, type IsoDate } from '../../../domain/isoDate';
+import type { Records } from '../../../domain/records';
+
+/** Dates other than the contest deadline have no fixed period, so their ring shows the last 15 days. */
+const SEGMENT_COUNT = 15;
+
+function formatDayCount(dayCount: number, t: TFunction): string {
+  if (dayCount === 0) return t('countdown.due_today');
+  return t(dayCount < 0 ? 'countdown.daysLate' : 'countdown.daysLeft', { count: Math.abs(dayCount) });
+}
+
+function buildContent({ kind, date, citation }: DueDate, today: IsoDate, t: TFunction): CountdownCardContent {
+  if (kind === 'contest')
+    return {
+      ...buildContestCardContent(citation, today, t),
+      caption: t('citations.list.nextContestDeadline'),
+    };
+  const dayCount = countCalendarDays(today, date);
+  return {
+    caption: t(`dueDateKind.${kind}`),
+    title: formatWeekdayDate(date, today),
+    lines: [formatDayCount(dayCount, t)],
+    segmentCount: SEGMENT_COUNT,
+    litCount: Math.max(0, dayCount),
+    urgency: getUrgency(dayCount),
+    icon: dayCount < 0 ? TriangleAlert : undefined,
+  };
+}
+
+/** The nearest open contest deadline; else the next date of any kind; else the oldest duty that is past due. */
+export function NextDateCard({ records, today }: { records: Records; today: IsoDate }): ReactElement {
+  const { t } = useTranslation();
+  const dueDate = useMemo(() => {
+    const dueDates = listDueDates(records);
+    return findNextDueDate(dueDates, today) ?? findPastDueDate(dueDates, today);
+  }, [records, today]);
+
+  if (dueDate === undefined) {
+    return (
+      <CountdownCard
+        caption={t('citations.list.nextDate')}
+        title={t('citations.list.nothingUpcomingTitle')}
+        lines={[t('citations.list.nothingUpcomingMessage')]}
+        segmentCount={SEGMENT_COUNT}
+        litCount={0}
+        urgency="normal"
+        icon={Check}
+      />
+    );
+  }
+  const content = buildContent(dueDate, today, t);
+  return (
+    <Touchable
+      label={[content.caption, content.title, ...content.lines].join(', ')}
+      onPress={() => router.navigate(getDueDateRoute(dueDate))}
+    >
+      <CountdownCard {...content} />
+    </Touchable>
+  );
+}
