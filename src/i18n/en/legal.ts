@@ -81,7 +81,7 @@ export const legal = {
       },
       {
         heading: 'Reminders and widgets',
-        text: 'Both are made on this phone and can show on its lock screen. They never show a penalty. With app lock on, they leave out the site and the standard.',
+        text: 'Both are made on this phone and can show on its lock screen. Widgets show only dates. Reminders never show a penalty, and with app lock on they leave out the site and the standard.',
       },
       {
         heading: 'What can leave your phone',
