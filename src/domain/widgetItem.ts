@@ -57,8 +57,8 @@ function buildFullRing(ringText: string, urgency: Urgency): Ring {
   };
 }
 
-function formatUpcomingSummary({ kind, date }: DueDate, today: IsoDate, t: TFunction): string {
-  return t(date === today ? 'widgets.summary.today' : 'widgets.summary.upcoming', {
+function formatSummary({ kind, date }: DueDate, today: IsoDate, t: TFunction): string {
+  return t(date === today ? 'widgets.summary.today' : 'widgets.summary.dated', {
     kind: t(`widgets.shortKind.${kind}`),
     date: formatShortDate(date, today),
   });
@@ -67,15 +67,15 @@ function formatUpcomingSummary({ kind, date }: DueDate, today: IsoDate, t: TFunc
 function getContestStatus(dueDate: DueDate, today: IsoDate, t: TFunction): Status {
   const countdown = getCountdown(dueDate.citation, today);
   const label = t(isDeadlineEstimated(dueDate.citation) ? 'widgets.estimatedContest' : 'dueDateKind.contest');
-  const detail = formatCountdown(countdown, t);
-  if (dueDate.date < today) {
-    return { ...buildFullRing('?', 'inactive'), label, detail, summary: t('widgets.summary.possiblyClosed') };
+  const summary = formatSummary(dueDate, today, t);
+  if (countdown.phase === 'possibly_closed') {
+    return { ...buildFullRing('?', 'inactive'), label, detail: t('widgets.possiblyClosed'), summary };
   }
   return {
     ...buildCountingRing(countdown.remainingDayCount, countdown.totalDayCount, countdown.urgency),
     label,
-    detail,
-    summary: formatUpcomingSummary(dueDate, today, t),
+    detail: formatCountdown(countdown, t),
+    summary,
   };
 }
 
@@ -84,7 +84,7 @@ function getStatus(dueDate: DueDate, today: IsoDate, t: TFunction): Status {
   if (kind === 'contest') return getContestStatus(dueDate, today, t);
   const dayCount = countCalendarDays(today, date);
   if (dayCount < 0) {
-    const label = t('widgets.summary.past', { kind: t(`widgets.shortKind.${kind}`) });
+    const label = t('widgets.summary.overdue', { kind: t(`widgets.shortKind.${kind}`) });
     const detail = t('countdown.daysLate', { count: -dayCount });
     return { ...buildFullRing('!', 'critical'), label, detail, summary: label };
   }
@@ -92,7 +92,7 @@ function getStatus(dueDate: DueDate, today: IsoDate, t: TFunction): Status {
     ...buildCountingRing(dayCount, DEFAULT_SEGMENT_COUNT, getUrgency(dayCount)),
     label: t(`dueDateKind.${kind}`),
     detail: dayCount === 0 ? t('countdown.due_today') : t('countdown.daysLeft', { count: dayCount }),
-    summary: formatUpcomingSummary(dueDate, today, t),
+    summary: formatSummary(dueDate, today, t),
   };
 }
 

@@ -75,7 +75,7 @@ describe('contest deadline', () => {
 
     expect(getEntry(stateRecords, '2025-08-15').primary).toMatchObject({
       label: 'Earliest deadline',
-      detail: 'Contest window may be closed',
+      detail: 'May be closed',
     });
   });
 });
@@ -159,14 +159,14 @@ describe('messages', () => {
 
   test('an unreadable record replaces nothing due', () => {
     expect(buildSnapshot(EMPTY_RECORDS, { hasUnreadableRecords: true }).fallback.primary.headline).toBe(
-      'Check your records',
+      'Check records',
     );
   });
 
   test('an unreadable record is noted under a lone date', () => {
     const snapshot = buildSnapshot(buildRecords([buildCitationRecord()]), { hasUnreadableRecords: true });
 
-    expect(getWidgetEntry(snapshot, TODAY).secondary?.summary).toBe('Check your records');
+    expect(getWidgetEntry(snapshot, TODAY).secondary?.summary).toBe('Check records');
   });
 });
 

@@ -27,7 +27,6 @@ export interface WidgetSnapshotInput {
   hasUnreadableRecords: boolean;
 }
 
-/** The number of days after `today` that have an entry. */
 export const SNAPSHOT_DAY_COUNT = 90;
 
 /** Returns the first due date of each distinct date from `startDate` on, earliest first. */
@@ -71,7 +70,12 @@ function createDueDateSelector(records: Records, startDate: IsoDate): (day: IsoD
   };
 }
 
-export function buildWidgetSnapshot(input: WidgetSnapshotInput, t: TFunction): WidgetSnapshot {
+/** Returns the entries from yesterday to `dayCount` days after today, or only a fallback when none has a date. */
+export function buildWidgetSnapshot(
+  input: WidgetSnapshotInput,
+  t: TFunction,
+  dayCount = SNAPSHOT_DAY_COUNT,
+): WidgetSnapshot {
   const { records, today, entitlement, hasUnreadableRecords } = input;
   if (entitlement === 'free') {
     return { entries: {}, fallback: { primary: buildMessageItem('free', t), secondary: null } };
@@ -94,7 +98,7 @@ export function buildWidgetSnapshot(input: WidgetSnapshotInput, t: TFunction): W
   }
 
   const entries: WidgetSnapshot['entries'] = {};
-  const endDate = addCalendarDays(today, SNAPSHOT_DAY_COUNT);
+  const endDate = addCalendarDays(today, dayCount);
   for (let day = startDate; day <= endDate; day = addCalendarDays(day, 1)) entries[day] = buildEntry(day);
   return { entries, fallback: { primary: buildMessageItem('ended', t), secondary: null } };
 }

@@ -68,7 +68,7 @@ test('does not say that nothing is due when a citation is unreadable', async () 
 
   await launchApp(app);
 
-  expect(app.getHeadline()).toBe('Check your records');
+  expect(app.getHeadline()).toBe('Check records');
 });
 
 test('merges consecutive changes into one write', async () => {

@@ -1,0 +1,2 @@
+export { ScreenErrorFallback as ErrorBoundary } from '../../src/components/ScreenErrorFallback';
+export { WidgetsScreen as default } from '../../src/features/settings/widgets/WidgetsScreen';
