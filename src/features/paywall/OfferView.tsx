@@ -30,7 +30,6 @@ export function OfferView({ feature }: { feature?: ProFeature }): ReactElement {
   const planText = selectedProduct && getPlanText(selectedProduct, t);
 
   function renderPlans(): ReactElement {
-    if (failure !== null) return <LoadFailureCard failure={failure} />;
     if (products.length === 0) return <PlaceholderCards cardCount={2} />;
     return (
       <View role="radiogroup" aria-label={t('paywall.plans.label')} style={styles.plans}>
@@ -76,7 +75,7 @@ export function OfferView({ feature }: { feature?: ProFeature }): ReactElement {
         <ActionBar
           note={
             planText && (
-              <AppText variant="secondary" style={styles.priceNote}>
+              <AppText variant="secondary" maxFontSizeMultiplier={1.5} style={styles.priceNote}>
                 {planText.priceNote}
               </AppText>
             )
@@ -86,8 +85,9 @@ export function OfferView({ feature }: { feature?: ProFeature }): ReactElement {
         </ActionBar>
       }
     >
+      {failure !== null && <LoadFailureCard failure={failure} />}
       <FeatureList highlightedFeature={feature} />
-      {renderPlans()}
+      {failure === null && renderPlans()}
       <SmallPrint text={planText?.renewalTerms} />
     </PaywallFrame>
   );
