@@ -42,7 +42,7 @@ export const states: ScreenState[] = [
   { name: 'reference-category-classifications', url: '/category/classifications' },
   { name: 'reference-category-procedure', url: '/category/procedure' },
   { name: 'reference-category-state-plans', url: '/category/state-plans?scenario=state' },
-  { name: 'reference-site-plans-none', url: '/article/alternative-state-plan?scenario=sample' },
+  { name: 'reference-site-plans-none', url: '/article/alternative-state-plan' },
   { name: 'reference-site-plans-several', url: '/article/alternative-state-plan?scenario=state' },
   { name: 'reference-site-plans-long', url: '/article/alternative-state-plan?scenario=long' },
   ...Object.entries(ARTICLE_IDS).map(([name, id]) => ({

@@ -108,14 +108,21 @@ function createSearchIndex(): SearchIndex {
   return index;
 }
 
+/** Builds the index on the first call. A screen can call it early, so that the first keystroke does not wait. */
+export function loadSearchIndex(): SearchIndex {
+  searchIndex ??= createSearchIndex();
+  return searchIndex;
+}
+
 /** Returns the best score of each article that has a word starting with `term`. */
 function getTermScores(term: string): Map<IndexEntry, number> {
-  searchIndex ??= createSearchIndex();
   const scores = new Map<IndexEntry, number>();
-  searchIndex.get(term.charAt(0))?.forEach((postings, word) => {
-    if (!word.startsWith(term)) return;
-    for (const { entry, score } of postings) scores.set(entry, Math.max(score, scores.get(entry) ?? 0));
-  });
+  loadSearchIndex()
+    .get(term.charAt(0))
+    ?.forEach((postings, word) => {
+      if (!word.startsWith(term)) return;
+      for (const { entry, score } of postings) scores.set(entry, Math.max(score, scores.get(entry) ?? 0));
+    });
   return scores;
 }
 

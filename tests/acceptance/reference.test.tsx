@@ -138,7 +138,7 @@ describe('category', () => {
   test("lists a site's state plan first", async () => {
     await renderWithSites(['WY'], '/category/state-plans');
 
-    expect(screen.getAllByRole('button', { name: /days$/ })[0]).toHaveAccessibleName(/^Wyoming/);
+    expect(screen.getAllByRole('button', { name: /days to contest$/ })[0]).toHaveAccessibleName(/^Wyoming/);
   });
 });
 

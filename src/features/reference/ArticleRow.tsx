@@ -21,7 +21,7 @@ export function ArticleRow({ article, ...rowProps }: ArticleRowProps): ReactElem
   return (
     <ListRow
       title={title}
-      subtitle={joinDetails([section, groupName, subtitle])}
+      subtitle={[joinDetails([section, groupName]), subtitle].filter(Boolean).join('\n')}
       onPress={() => openArticle(id)}
       {...getArticleTile(article)}
       {...rowProps}

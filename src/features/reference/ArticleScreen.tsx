@@ -49,16 +49,16 @@ function ArticleHeading({ article }: { article: ReferenceArticle }): ReactElemen
   const sectionKey = section === GENERAL_DUTY_SECTION ? 'generalDutySection' : 'cfrSection';
   return (
     <View style={styles.heading}>
-      <View style={styles.tileRow}>
-        <IconTile {...tile} size={48} />
+      <View style={styles.headingText}>
         {section !== null && (
           <Tag tone={tile.tone} label={t(`reference.article.${sectionKey}`, { section })} />
         )}
+        <AppText role="heading" variant="display" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+          {title}
+        </AppText>
+        {subtitle !== null && <AppText color={palette.textSecondary}>{subtitle}</AppText>}
       </View>
-      <AppText role="heading" variant="display" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
-        {title}
-      </AppText>
-      {subtitle !== null && <AppText color={palette.textSecondary}>{subtitle}</AppText>}
+      {section === null && <IconTile {...tile} size={48} />}
     </View>
   );
 }
@@ -98,13 +98,7 @@ export function ArticleScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.xs, paddingHorizontal: spacing.xs },
-  tileRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginBottom: spacing.sm,
-  },
+  heading: { flexDirection: 'row', gap: spacing.md, paddingTop: spacing.sm, paddingHorizontal: spacing.xs },
+  headingText: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
   source: { gap: spacing.xs, paddingHorizontal: spacing.xs },
 });

@@ -69,7 +69,7 @@ function StandardList(): ReactElement {
         sections={buildStandardSections(filter, t)}
         renderRow={(article) =>
           filter === 'mostCited' ? (
-            <ArticleRow article={article} />
+            <ArticleRow article={article} icon={undefined} />
           ) : (
             <ArticleRow article={article} icon={undefined} subtitle={article.section ?? undefined} />
           )

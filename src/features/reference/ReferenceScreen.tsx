@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -10,7 +10,7 @@ import { GroupedCell, RowGroup } from '../../components/SurfaceCard';
 import { TextLink } from '../../components/TextLink';
 import { TabTitleBar } from '../../components/TitleBar';
 import { REFERENCE_CATEGORIES, type ReferenceArticle } from '../../domain/reference';
-import { searchReference } from '../../domain/referenceSearch';
+import { loadSearchIndex, searchReference } from '../../domain/referenceSearch';
 import { spacing } from '../../theme/tokens';
 import { ArticleRow } from './ArticleRow';
 import { FreeAlternatives } from './FreeAlternatives';
@@ -20,6 +20,9 @@ import { NoResults } from './NoResults';
 
 /** Few enough that the free alternatives stay on screen below the results. */
 const COLLAPSED_RESULT_COUNT = 4;
+
+/** Long enough for the tab to paint first. */
+const INDEX_LOAD_DELAY_MS = 300;
 
 function CategoryRows(): ReactElement {
   const { t } = useTranslation();
@@ -48,6 +51,11 @@ export function ReferenceScreen(): ReactElement {
   const visibleResults = isExpanded ? results : results.slice(0, COLLAPSED_RESULT_COUNT);
   const count = results.length;
   const hasQuery = query.trim() !== '';
+
+  useEffect(() => {
+    const timer = setTimeout(loadSearchIndex, INDEX_LOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function changeQuery(text: string): void {
     setQuery(text);

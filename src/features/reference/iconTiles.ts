@@ -25,6 +25,7 @@ import Store from 'lucide-react-native/icons/store';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 
+import { CLASSIFICATION_TONES } from '../../components/citationTags';
 import type { ReferenceArticle, ReferenceCategory } from '../../domain/reference';
 import type { Tone } from '../../theme/tokens';
 
@@ -42,10 +43,10 @@ export const CATEGORY_TILES: Record<ReferenceCategory, TileStyle> = {
 };
 
 const ARTICLE_TILES: Record<string, Partial<TileStyle>> = {
-  'classification-willful': { icon: OctagonAlert, tone: 'danger' },
-  'classification-serious': { icon: TriangleAlert, tone: 'warning' },
-  'classification-repeat': { icon: Repeat, tone: 'accent' },
-  'classification-other': { icon: Info, tone: 'info' },
+  'classification-willful': { icon: OctagonAlert, tone: CLASSIFICATION_TONES.willful },
+  'classification-serious': { icon: TriangleAlert, tone: CLASSIFICATION_TONES.serious },
+  'classification-repeat': { icon: Repeat, tone: CLASSIFICATION_TONES.repeat },
+  'classification-other': { icon: Info, tone: CLASSIFICATION_TONES.other },
   'classification-failure-to-abate': { icon: Clock, tone: 'neutral' },
   'classification-de-minimis': { icon: Feather, tone: 'neutral' },
   'procedure-reading': { icon: FileText },
