@@ -54,6 +54,17 @@ test.each(samples)('keeps the content of $name on $paperSize above the footer', 
   expect(Math.max(...bottoms)).toBeLessThanOrEqual(PAPER_DIMENSIONS[paperSize].height - 71);
 });
 
+test('continues a summary that is taller than a page', () => {
+  const items = Array.from({ length: 8 }, (_, index) =>
+    buildCitationRecord({ inspector: `${index}`.padEnd(80, 'W') }),
+  );
+
+  const pages = layOutTexts(buildSampleEvidence({ ...buildSampleInspection(), items }));
+
+  expect(pages[0]).toContain('Employer');
+  expect(pages[1]).toContain('Date issued');
+});
+
 test('never ends a page with a heading', () => {
   const lastShapes = LINE_COUNTS.flatMap((lineCount) =>
     layOutPages(buildSampleEvidence(buildShiftedInspection(lineCount)), images, 'us-letter', t).map(

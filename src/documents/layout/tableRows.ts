@@ -16,6 +16,8 @@ const CELL_PADDING = 5;
 const CELL_GAP = 8;
 const SUMMARY_COLUMN_COUNT = 3;
 const SUMMARY_PADDING = 12;
+/** PDF viewers draw a hairline between rectangles that only touch. */
+const SHADE_OVERLAP = 1;
 const FIELD_LABEL_WIDTH = 112;
 
 function addBottomRule(row: Row, column: Column, thickness: number, color: string): Row {
@@ -75,8 +77,11 @@ export function layOutSummary(fields: readonly Field[], column: Column): Row[] {
   for (let index = 0; index < cells.length; index += SUMMARY_COLUMN_COUNT) {
     gridRows.push(overlayRows(cells.slice(index, index + SUMMARY_COLUMN_COUNT), CELL_PADDING));
   }
-  const { height, shapes } = overlayRows([stackRows(gridRows)], CELL_PADDING);
-  return [{ height, shapes: [createRectangle(column, 0, height, COLORS.shade), ...shapes] }];
+  const paddingRow: Row = { height: CELL_PADDING, shapes: [] };
+  return [paddingRow, ...gridRows, paddingRow].map(({ height, shapes }) => ({
+    height,
+    shapes: [createRectangle(column, 0, height + SHADE_OVERLAP, COLORS.shade), ...shapes],
+  }));
 }
 
 /** Returns each label beside its value. A value may be long and continue on the next page. */

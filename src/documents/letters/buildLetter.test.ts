@@ -1,4 +1,4 @@
-import { buildSampleInspection, buildSampleLetter } from '../../../dev/sampleDocuments';
+import { buildSampleInspection, buildSampleLetter, SAMPLE_PROFILE } from '../../../dev/sampleDocuments';
 import { buildCitationRecord, buildSite } from '../../../tests/support/builders';
 import { readDocumentText } from '../../../tests/support/documentText';
 import { type Citation, DEFAULT_SETTINGS } from '../../domain/model';
@@ -52,6 +52,14 @@ describe.each(LETTER_TYPES)('every letter: %s', (type) => {
 
   test('cites no federal rule for a state citation', () => {
     expect(readItemLetter(type, { issuingAuthority: 'OR' })).not.toMatch(/CFR|U\.S\.|1903|Area Director/);
+  });
+
+  test('prints a business name that looks like a template as it was entered', () => {
+    const businessName = 'A $& {{employer}} $t(common.save)';
+
+    const text = readItemLetter(type, {}, { profile: { ...SAMPLE_PROFILE, businessName } });
+
+    expect(text).toContain(`Dear Area Director: ${businessName} `);
   });
 
   test('omits the objection by default', () => {

@@ -1,7 +1,7 @@
 export const exportPreview = {
   share: 'Share PDF',
   sharing: 'Creating PDF…',
-  shared: 'PDF created. CiteClock sends nothing itself.',
+  shared: 'PDF created. You choose who gets it.',
   expand: 'Hide options',
   collapse: 'Show options',
   previewLabel: 'Preview of the PDF',
@@ -18,7 +18,7 @@ export const exportPreview = {
   shareFailed: "Couldn't share the PDF",
   failure: {
     error: 'Your records are safe. Check that your phone has free space, then try again.',
-    timeout: 'It took too long. Your records are safe. Try again, or include fewer photos.',
+    timeout: 'It took too long. Your records are safe. Please try again.',
     pro_required: 'PDFs are part of CiteClock Pro. Your records are still here.',
   },
   seePro: 'See Pro',
@@ -29,20 +29,21 @@ export const exportPreview = {
   },
   letter: {
     type: {
-      contest: 'Notice of Contest',
-      conference: 'Informal Conference request',
-      certification: 'Abatement certification',
+      contest: 'Notice of\nContest',
+      conference: 'Informal\nConference',
+      certification: 'Abatement\nCertification',
     },
     shared: 'PDF created. Sign it and send it yourself.',
     items: 'Items: {{includedCount}} of {{itemCount}}',
     nothingLeftOut: 'Nothing you logged is left out',
     leftOut: 'Left out: {{omissions}}',
     leftOutGrounds: '{{item}} ({{grounds}})',
+    leftOutWithdrawn: '{{item}} (withdrawn)',
     moreOmissions: 'and {{count}} more',
     markerCount: '{{count}} left to fill in',
     complete: 'All filled in',
     objection: 'Include your objection',
-    objectionHint: 'What you state can be used against you',
+    objectionHint: 'You can be held to what you state',
     chooseItems: 'Choose items',
     sheetHint: {
       contest: 'Any item or ground that the notice leaves out becomes final.',

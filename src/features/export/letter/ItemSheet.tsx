@@ -103,5 +103,5 @@ export function ItemSheet({ candidates, onClose, ...selectionProps }: ItemSheetP
 
 const styles = StyleSheet.create({
   hint: { paddingHorizontal: spacing.xs, paddingBottom: spacing.md },
-  grounds: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  grounds: { paddingLeft: spacing.md, paddingBottom: spacing.md },
 });

@@ -6,14 +6,13 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceChips } from '../../../components/ChoiceChips';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { RowGroup } from '../../../components/SurfaceCard';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { countFillInMarkers } from '../../../documents/content';
 import { buildLetter } from '../../../documents/letters/buildLetter';
-import { LETTER_TYPES, type LetterType, parseLetterType } from '../../../documents/letters/letterInput';
+import { type LetterType, parseLetterType } from '../../../documents/letters/letterInput';
 import {
   DEFAULT_SELECTION,
   type LetterSelection,
@@ -25,6 +24,7 @@ import { ExportRoute, type ExportSubject } from '../ExportRoute';
 import { ExportFrame } from '../preview/ExportFrame';
 import { ItemSheet } from './ItemSheet';
 import { listLetterNotices } from './letterNotices';
+import { LetterTypeSelector } from './LetterTypeSelector';
 import { NoItemsPanel } from './NoItemsPanel';
 import { formatOmissions } from './omissions';
 import { useRecipientAddress } from './useRecipientAddress';
@@ -81,12 +81,7 @@ function LetterExport({ citation, group }: ExportSubject): ReactElement {
         confirmShare={confirmOmissions}
         sharedText={t('exportPreview.letter.shared')}
       >
-        <ChoiceChips
-          isScrollable
-          choices={LETTER_TYPES.map((value) => ({ value, label: t(`exportPreview.letter.type.${value}`) }))}
-          selectedValues={[type]}
-          onPress={setType}
-        />
+        <LetterTypeSelector selectedType={type} onSelect={setType} />
         {listLetterNotices({ type, items, includesObjections, today }, t).map(({ text, ...notice }) => (
           <Notice key={text} {...notice}>
             {text}

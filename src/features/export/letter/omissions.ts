@@ -25,7 +25,9 @@ export function formatOmissions(
   const omissions = allItems.flatMap(({ citation }) => {
     const item = formatItemName(citation, t);
     const includedItem = includedItems.find((other) => other.citation.id === citation.id);
-    if (includedItem === undefined) return item;
+    if (includedItem === undefined) {
+      return citation.outcome === 'withdrawn' ? t('exportPreview.letter.leftOutWithdrawn', { item }) : item;
+    }
     const omittedGrounds = CONTEST_SCOPES.filter((ground) => !includedItem.grounds.includes(ground));
     if (type !== 'contest' || omittedGrounds.length === 0) return [];
     const grounds = omittedGrounds.map((ground) => t(`contestScope.${ground}`).toLowerCase()).join(', ');

@@ -63,7 +63,7 @@ export function ExportFrame(props: ExportFrameProps): ReactElement {
     <Screen
       titleBar={<StackTitleBar title={title} actions={expandButton} />}
       footer={
-        <ActionBar note={<ExportStatus summary={preview} />}>
+        <ActionBar>
           <Button
             icon={Share}
             label={isSharing ? t('exportPreview.sharing') : shareLabel}
@@ -82,6 +82,7 @@ export function ExportFrame(props: ExportFrameProps): ReactElement {
       <View style={styles.preview}>
         <PreviewPane content={content} documentExport={documentExport} emptyPanel={emptyPanel} />
       </View>
+      <ExportStatus summary={preview} />
       {(shareFailure !== null || missingPhotoCount > 0) && (
         <ScrollView style={styles.problems} contentContainerStyle={styles.problemsContent}>
           {shareFailure !== null && (
@@ -103,5 +104,10 @@ const styles = StyleSheet.create({
   optionsContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   preview: { flex: 1 },
   problems: { flexGrow: 0, flexShrink: 0, maxHeight: '38%' },
-  problemsContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  problemsContent: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
 });

@@ -11,6 +11,9 @@ import { useAppState } from '../../../hooks/useAppState';
 import type { DocumentSummary } from '../../../state/exports';
 import { spacing } from '../../../theme/tokens';
 
+/** This line is fixed on screen, so it must leave room for the pages. */
+const MAX_FONT_SCALE = 1.3;
+
 function formatSummary({ pageCount, paperSize, photoCount }: DocumentSummary, t: TFunction): string {
   return joinDetails([
     t('exportPreview.pageCount', { count: pageCount }),
@@ -26,7 +29,7 @@ export function ExportStatus({ summary }: { summary: DocumentSummary | null }): 
   if (progress === null) {
     return (
       summary && (
-        <AppText variant="secondary" style={styles.text}>
+        <AppText variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.text}>
           {formatSummary(summary, t)}
         </AppText>
       )
@@ -36,7 +39,7 @@ export function ExportStatus({ summary }: { summary: DocumentSummary | null }): 
   const label = t('exportPreview.photoProgress', { number: completedCount + 1, totalCount });
   return (
     <View style={styles.progress}>
-      <AppText variant="secondary" style={styles.progressText}>
+      <AppText variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.progressText}>
         {label}
       </AppText>
       <View style={styles.bar}>
@@ -47,8 +50,14 @@ export function ExportStatus({ summary }: { summary: DocumentSummary | null }): 
 }
 
 const styles = StyleSheet.create({
-  text: { textAlign: 'center' },
-  progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, textAlign: 'center' },
+  progress: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
   progressText: { flexShrink: 1, fontVariant: ['tabular-nums'] },
   bar: { flexGrow: 1, minWidth: 64 },
 });

@@ -82,7 +82,6 @@ const useStyles = createStyleHook((palette) => ({
     justifyContent: 'center',
     marginHorizontal: spacing.lg,
     marginTop: spacing.xs,
-    marginBottom: spacing.lg,
     borderWidth: 1,
     borderColor: palette.border,
     backgroundColor: palette.surface,
