@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { formatCountdown, getCountdown, getUrgency, isDeadlineEstimated, type Urgency } from './countdown';
 import { formatShortDate, formatWeekdayDate } from './dateFormat';
-import type { DueDate } from './dueDates';
+import { type DueDate, getDueDateRoute } from './dueDates';
 import { countCalendarDays, type IsoDate } from './isoDate';
 
 /** One date or message as finished text. No field names a site, a standard or a penalty. */
@@ -96,11 +96,6 @@ function getStatus(dueDate: DueDate, today: IsoDate, t: TFunction): Status {
   };
 }
 
-function getRoute({ kind, targetId }: DueDate): string {
-  if (kind === 'contest') return `/citation/${targetId}`;
-  return kind === 'abatement' || kind === 'certification' ? `/correction/${targetId}` : `/event/${targetId}`;
-}
-
 export function buildDueDateItem(dueDate: DueDate, today: IsoDate, t: TFunction): WidgetItem {
   const status = getStatus(dueDate, today, t);
   const headline = formatWeekdayDate(dueDate.date, today);
@@ -108,7 +103,7 @@ export function buildDueDateItem(dueDate: DueDate, today: IsoDate, t: TFunction)
     ...status,
     headline,
     accessibilityLabel: [status.label, headline, status.detail].join(', '),
-    url: URL_PREFIX + getRoute(dueDate),
+    url: URL_PREFIX + getDueDateRoute(dueDate),
   };
 }
 

@@ -24,7 +24,7 @@ interface Command {
   choice: number;
   fault: Fault | null;
   /** A killed process is relaunched even when this is empty. */
-  launches: Launch[];
+  launches: readonly Launch[];
 }
 
 const CLEAN_LAUNCH: Launch = { isDatabaseDeleted: false, fault: null };

@@ -46,7 +46,7 @@ function getDraftRoute(citationId: string): string {
 }
 
 async function takePhotos(app: AppProcess, citationId: string) {
-  const result = await app.photos.importPhotos('camera', { citationId }, () => undefined);
+  const result = await app.photos.importPhotos('camera', { citationId }, {});
   return result === 'denied' ? [] : result.photos;
 }
 
