@@ -56,7 +56,7 @@ const FAKE_SETTINGS: Record<string, Record<string, FakeSetting>> = {
   },
 };
 
-const PARAMETER_NAMES = ['scenario', 'today', 'lock', ...Object.keys(FAKE_SETTINGS)];
+const PARAMETER_NAMES = ['scenario', 'today', 'lock', 'fontScale', ...Object.keys(FAKE_SETTINGS)];
 
 /**
  * Moves the preview parameters from the address into the tab's session, so that they survive navigation and

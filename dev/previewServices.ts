@@ -1,3 +1,5 @@
+import { Dimensions } from 'react-native';
+
 import { buildEntitlementCache } from '../src/domain/entitlement';
 import { toLocalInstant, toLocalIsoDate } from '../src/domain/isoDate';
 import { createBrowserMap } from './browserStorage';
@@ -43,6 +45,13 @@ function seedScenario(core: FakeCoreServices, parameters: URLSearchParams): void
     );
 }
 
+/** Makes layouts see `fontScale`. The screenshots enlarge the text itself, which a browser does not scale. */
+function reportFontScale(fontScale: number): void {
+  const updateDimensions = (): unknown => Object.assign(Dimensions.get('window'), { fontScale });
+  Dimensions.addEventListener('change', updateDimensions);
+  updateDimensions();
+}
+
 /** Returns the fakes of the browser preview, in the state that the URL parameters ask for. */
 export function createPreviewServices(): FakeServices {
   const parameters = takePreviewParameters();
@@ -55,6 +64,7 @@ export function createPreviewServices(): FakeServices {
   document.addEventListener('visibilitychange', () =>
     core.lifecycle.setStatus(document.hidden ? 'background' : 'active'),
   );
+  reportFontScale(Number(parameters.get('fontScale') ?? 1));
   window.fakeServices = services;
   return services;
 }

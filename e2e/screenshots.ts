@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { test } from './support/preview';
+import { addParameter, test } from './support/preview';
 import { openScreenState, SCREEN_STATES } from './support/screenStates';
 
 const OUTPUT_DIRECTORY = 'screenshots';
@@ -50,7 +50,7 @@ for (const size of SIZES) {
       test.use({ viewport: { width, height }, colorScheme, deviceScaleFactor: 2 });
       for (const state of SCREEN_STATES) {
         test(state.name, async ({ page }) => {
-          await openScreenState(page, state);
+          await openScreenState(page, { ...state, url: addParameter(state.url, `fontScale=${FONT_SCALE}`) });
           if (FONT_SCALE !== 1) await applyFontScale(page);
           await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variant}/${state.name}.png` });
 

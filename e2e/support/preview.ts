@@ -20,10 +20,13 @@ export const test = baseTest.extend({
   },
 });
 
+export function addParameter(url: string, parameter: string) {
+  return `${url}${url.includes('?') ? '&' : '?'}${parameter}`;
+}
+
 /** Opens `url`, a route with preview parameters, on `TODAY` unless it sets `today`. */
 export async function openPreview(page: Page, url: string) {
-  const separator = url.includes('?') ? '&' : '?';
-  await page.goto(url.includes('today=') ? url : `${url}${separator}today=${TODAY}`);
+  await page.goto(url.includes('today=') ? url : addParameter(url, `today=${TODAY}`));
   await page.getByRole('heading').first().waitFor();
 }
 

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { usePalette } from '../theme/palette';
 import { radius, type Tone } from '../theme/tokens';
@@ -23,6 +23,13 @@ export function IconTile({ icon: Icon, tone, size = 40, isRound = false }: IconT
       <Icon size={Math.max(14, size / 2)} color={foreground} />
     </View>
   );
+}
+
+const MAX_ROW_ICON_FONT_SCALE = 1.5;
+
+/** The decorative tile at the start of a row. At large font sizes it gives its width to the text. */
+export function RowIcon(props: Pick<IconTileProps, 'icon' | 'tone'>): ReactElement | null {
+  return useWindowDimensions().fontScale > MAX_ROW_ICON_FONT_SCALE ? null : <IconTile {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../theme/palette';
 import { spacing, type Tone } from '../theme/tokens';
 import { AppText } from './AppText';
-import { IconTile } from './IconTile';
+import { RowIcon } from './IconTile';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export interface ListRowProps extends Partial<Omit<TouchableProps, 'children' | 'style'>> {
@@ -34,7 +34,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   const hasChevron = trailing === undefined && !isDestructive && Boolean(props.onPress);
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />}
+      {icon && <RowIcon icon={icon} tone={isDestructive ? 'danger' : tone} />}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={isDestructive ? palette.tones.danger.foreground : undefined}>
           {title}

@@ -12,16 +12,19 @@ export interface SummaryFigure {
   isAlert?: boolean;
 }
 
+const MAX_LARGE_VALUE_LENGTH = 9;
+
 /** A card of headline figures. They wrap to further rows when their values need the room. */
 export function SummaryRow({ figures }: { figures: readonly SummaryFigure[] }): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
+  const isCompact = figures.length > 3 || figures.some(({ value }) => value.length > MAX_LARGE_VALUE_LENGTH);
   return (
     <SurfaceCard contentStyle={styles.row}>
       {figures.map(({ value, label, isAlert }) => (
-        <View key={label} accessible style={styles.figure}>
+        <View key={label} accessible style={[styles.figure, { minWidth: `${80 / figures.length}%` }]}>
           <AppText
-            variant="heading"
+            variant={isCompact ? 'cardTitle' : 'heading'}
             color={isAlert ? palette.tones.danger.foreground : undefined}
             maxFontSizeMultiplier={1.4}
           >
@@ -46,10 +49,9 @@ const useStyles = createStyleHook((palette) => ({
   // The first divider of each row falls outside the clipped card.
   figure: {
     flexGrow: 1,
-    minWidth: '30%',
     alignItems: 'center',
     marginLeft: -1,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderLeftWidth: 1,
     borderLeftColor: palette.border,
   },

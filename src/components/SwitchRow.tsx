@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { createStyleHook } from '../theme/palette';
 import { radius, spacing, type Tone } from '../theme/tokens';
 import { AppText } from './AppText';
-import { IconTile } from './IconTile';
+import { RowIcon } from './IconTile';
 import { Touchable } from './Touchable';
 
 export interface SwitchRowProps {
@@ -43,7 +43,7 @@ export function SwitchRow(props: SwitchRowProps): ReactElement {
       onPress={() => onChange(!isOn)}
       style={[styles.row, !isInline && styles.padded]}
     >
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && <RowIcon icon={icon} tone={tone} />}
       <View style={styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
         {subtitle !== undefined && <AppText variant="secondary">{subtitle}</AppText>}

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { ProRequiredError } from '../domain/planLimits';
 import { UnreadableKeyError, ValueTooLargeError } from '../storage/errors';
@@ -36,6 +37,8 @@ export function useRunChange(): ChangeRunner {
       try {
         await change();
       } catch (error) {
+        // The keyboard would cover the toast.
+        Keyboard.dismiss();
         if (error instanceof ProRequiredError) openPaywall(error.feature, retry);
         else showToast({ kind: 'error', text: getErrorText(error, kind, t) });
         return false;

@@ -81,7 +81,12 @@ export function CitationEditor({ target, route }: { target: EditorTarget; route:
     },
   });
   const siblingIds = items.map(({ citation }) => citation.id).filter((id) => id !== initialValues.id);
-  const askSaveQuestions = useSaveQuestions({ initialValues, siblingIds, isNew });
+  const askSaveQuestions = useSaveQuestions({
+    initialValues,
+    siblingIds,
+    isNew,
+    onReceivedDateRejected: () => editor.scroller.revealFirstField(['receivedOn']),
+  });
 
   function saveCitation(exit: (citationId: string) => void): void {
     editor.submit(async (values) => {

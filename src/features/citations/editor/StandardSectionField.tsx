@@ -18,8 +18,9 @@ import type { CitationFormProps } from './citationFormTypes';
 
 const MAX_SUGGESTION_COUNT = 3;
 
+/** Adds the subpart unless the title already names it, since many titles are as generic as "Training". */
 function formatHeading({ title, subtitle }: ReferenceArticle): string {
-  return joinDetails([title, subtitle !== title && subtitle]);
+  return joinDetails([title, !title.toLowerCase().includes(subtitle?.toLowerCase() ?? '') && subtitle]);
 }
 
 /** Free text. Suggestions show while it is typed, until it names a known section with a paragraph. */

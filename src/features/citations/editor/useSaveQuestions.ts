@@ -18,6 +18,8 @@ interface QuestionContext {
   /** The other items of the inspection that the editor opened on. */
   siblingIds: readonly string[];
   isNew: boolean;
+  /** Called when the user says that the default received date is wrong. */
+  onReceivedDateRejected: () => void;
 }
 
 /**
@@ -27,7 +29,7 @@ interface QuestionContext {
 export function useSaveQuestions(
   context: QuestionContext,
 ): (values: CitationFormValues) => Promise<CitationSave | null> {
-  const { initialValues, siblingIds, isNew } = context;
+  const { initialValues, siblingIds, isNew, onReceivedDateRejected } = context;
   const { t } = useTranslation();
   const { askChoice, askConfirmation } = useFeedback();
   const records = useRecords();
@@ -95,7 +97,11 @@ export function useSaveQuestions(
 
   return async (enteredValues) => {
     const values = await resolveConflict(enteredValues);
-    if (values === null || !(await confirmReceivedDate(values))) return null;
+    if (values === null) return null;
+    if (!(await confirmReceivedDate(values))) {
+      onReceivedDateRejected();
+      return null;
+    }
 
     const inspectionGroups = await askSharedGroups(
       listChangedInspectionGroups(values, initialValues),
