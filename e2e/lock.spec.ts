@@ -24,3 +24,11 @@ test('lock: keyboard focus reaches only the Unlock button', async ({ page }) => 
 
   expect([...focusedLabels]).toEqual(['Unlock']);
 });
+
+test('lock: the list that mounted below the lock shows after unlock', async ({ page }) => {
+  await openPreview(page, LOCKED_URL);
+
+  await page.evaluate(() => window.fakeServices.authentication.resolvePrompt('success'));
+
+  await expect(page.getByText('1926.501(b)(13)').first()).toBeInViewport();
+});
