@@ -1,14 +1,16 @@
 import type { Page } from '@playwright/test';
 
 import { SAMPLE_IDS } from '../../dev/sampleIds';
+import { MILLISECONDS_PER_DAY } from '../../src/domain/isoDate';
 import { tap, typeText } from '../support/preview';
 import type { ScreenState } from '../support/screenStates';
 
 const HARBOR_SITE_URL = `/settings/sites/${SAMPLE_IDS.harborSite}`;
+const SHOP_CITATION_URL = `/citation/${SAMPLE_IDS.hazardCitation}?scenario=sample`;
 
 async function pickState(page: Page, stateName: string) {
   await tap(page, /^State,/);
-  await typeText(page, 'Search', stateName);
+  await page.getByRole('searchbox').fill(stateName);
   await tap(page, new RegExp(`^${stateName},`), 'radio');
 }
 
@@ -18,9 +20,27 @@ async function openUnusedSite(page: Page) {
   await tap(page, /^Settings/, 'tab');
   await tap(page, /^Sites,/);
   await tap(page, /^Main shop,/);
+  await page.getByRole('button', { name: 'Delete site' }).waitFor();
+  await page.getByText('Citation deleted').waitFor({ state: 'hidden' });
 }
 
-const UNUSED_SITE_URL = `/citation/${SAMPLE_IDS.hazardCitation}?scenario=sample`;
+async function expireProCache(page: Page) {
+  await page.getByText('CiteClock Pro').waitFor();
+  await page.evaluate((elapsedMs) => {
+    const { billing, lifecycle } = window.fakeServices;
+    billing.mode = 'unreachable';
+    billing.advanceClock(elapsedMs);
+    lifecycle.setStatus('active');
+  }, 8 * MILLISECONDS_PER_DAY);
+  await page.getByText("We couldn't confirm your Pro plan").waitFor();
+}
+
+async function startPendingPurchase(page: Page) {
+  await tap(page, 'See Pro');
+  await tap(page, 'Start 7-day free trial');
+  await tap(page, 'Close');
+  await page.getByText('Your purchase is waiting').waitFor();
+}
 
 export const states: ScreenState[] = [
   { name: 'settings-free', url: '/settings?scenario=sample' },
@@ -28,6 +48,8 @@ export const states: ScreenState[] = [
   { name: 'settings-full', url: '/settings?scenario=full' },
   { name: 'settings-over-limit', url: '/settings?scenario=medium' },
   { name: 'settings-pro', url: '/settings?scenario=long&entitlement=pro' },
+  { name: 'settings-pro-expired', url: '/settings?scenario=sample&entitlement=pro', prepare: expireProCache },
+  { name: 'settings-purchase-pending', url: '/settings?store=pending', prepare: startPendingPurchase },
   { name: 'settings-no-biometrics', url: '/settings?authentication=no-biometrics' },
   { name: 'settings-lock-on', url: '/settings', prepare: (page) => tap(page, 'App lock', 'switch') },
   {
@@ -99,7 +121,7 @@ export const states: ScreenState[] = [
     url: `/settings/sites/${SAMPLE_IDS.plantSite}?scenario=state`,
     prepare: (page) => pickState(page, 'Texas'),
   },
-  { name: 'settings-site-unused', url: UNUSED_SITE_URL, prepare: openUnusedSite },
+  { name: 'settings-site-unused', url: SHOP_CITATION_URL, prepare: openUnusedSite },
   { name: 'settings-delete-data', url: '/settings/delete-data?scenario=sample' },
   {
     name: 'settings-delete-data-confirmed',

@@ -15,7 +15,7 @@ export const settings = {
     usage: '{{count}} of {{limit}} citations used',
     overLimit: '{{count}} citations saved. Adding more needs Pro.',
     proSummary: 'Unlimited citations and sites, photos, PDFs and widgets',
-    expired: "We couldn't confirm your Pro plan for 7 days. Go online and it will come back.",
+    expired: "We couldn't confirm your Pro plan with the store. Go online to check it again.",
     pending: 'Your purchase is waiting for approval or payment.',
     seePro: 'See Pro',
   },

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -78,7 +77,6 @@ function ConfirmationBar(): ReactElement {
         />
         <Button
           variant="danger"
-          icon={Trash}
           label={t('settings.deleteData.confirm')}
           isDisabled={!isConfirmed}
           isLoading={isDeleting}

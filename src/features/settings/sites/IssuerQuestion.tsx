@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceField } from '../../../components/form/ChoiceField';
+import { IssuerChoiceField } from '../../../components/form/IssuerChoiceField';
 import { Notice } from '../../../components/Notice';
 import { listChangedDeadlines, listReassignedRecords } from '../../../domain/changes/siteChanges';
-import { FEDERAL } from '../../../domain/contestDeadline';
 import { formatFullDate } from '../../../domain/dateFormat';
 import type { SiteFormValues } from '../../../domain/forms/siteForm';
 import type { Site } from '../../../domain/model';
@@ -32,19 +31,11 @@ export function IssuerQuestion({ control, site, citationCount }: IssuerQuestionP
   return (
     <>
       {plan !== undefined && (
-        <ChoiceField
+        <IssuerChoiceField
           control={control}
           name="issuingAuthority"
           label={t('settings.sites.issuer', { count: citationCount })}
-          hint={
-            plan.coverage === 'public_only'
-              ? t('citations.editor.publicOnlyHint', { state: plan.name })
-              : t('citations.editor.issuerHint')
-          }
-          choices={[
-            { value: FEDERAL, label: t('citations.editor.federalIssuer') },
-            { value: plan.stateCode, label: t('citations.editor.stateIssuer', { state: plan.name }) },
-          ]}
+          plan={plan}
         />
       )}
       {plan === undefined && reassignedRecords.length > 0 && (

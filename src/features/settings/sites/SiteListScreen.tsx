@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
 import { MessagePanel } from '../../../components/MessagePanel';
 import { Screen, useContentPadding } from '../../../components/Screen';
@@ -49,7 +51,9 @@ export function SiteListScreen(): ReactElement {
             icon={MapPin}
             title={t('settings.sites.emptyTitle')}
             message={t('settings.sites.emptyMessage')}
-          />
+          >
+            <Button icon={Plus} label={t('citations.add')} onPress={() => router.navigate('/citation/new')} />
+          </MessagePanel>
         }
         ListFooterComponent={sites.length > 0 ? <Footnote>{t('settings.sites.listNote')}</Footnote> : null}
         ListFooterComponentStyle={styles.footer}
