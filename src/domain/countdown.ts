@@ -67,3 +67,9 @@ export function formatCountdown({ phase, remainingDayCount, unit }: Countdown, t
     count: remainingDayCount,
   });
 }
+
+/** Returns the text for a date that is `dayCount` calendar days away; a negative count is in the past. */
+export function formatDayCount(dayCount: number, t: TFunction): string {
+  if (dayCount === 0) return t('countdown.due_today');
+  return t(dayCount < 0 ? 'countdown.daysLate' : 'countdown.daysLeft', { count: Math.abs(dayCount) });
+}

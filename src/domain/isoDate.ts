@@ -8,13 +8,18 @@ export const MILLISECONDS_PER_DAY = 86_400_000;
 
 const UNIX_EPOCH_WEEKDAY_INDEX = 3;
 
+function joinDateParts(year: number, month: number, day: number): IsoDate {
+  return `${year}-${month < 10 ? '0' : ''}${month}-${day < 10 ? '0' : ''}${day}`;
+}
+
 /** Returns the number of days from 1970-01-01 to `date`. */
 export function toDayNumber(date: IsoDate): number {
   return Date.parse(date) / MILLISECONDS_PER_DAY;
 }
 
 export function fromDayNumber(dayNumber: number): IsoDate {
-  return new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+  const instant = new Date(dayNumber * MILLISECONDS_PER_DAY);
+  return joinDateParts(instant.getUTCFullYear(), instant.getUTCMonth() + 1, instant.getUTCDate());
 }
 
 /** Returns 0 for Monday through 6 for Sunday. */
@@ -33,10 +38,7 @@ export function countCalendarDays(start: IsoDate, end: IsoDate): number {
 
 /** Returns the calendar date of `instant` in the device's time zone. */
 export function toLocalIsoDate(instant: Date): IsoDate {
-  const year = String(instant.getFullYear()).padStart(4, '0');
-  const month = String(instant.getMonth() + 1).padStart(2, '0');
-  const day = String(instant.getDate()).padStart(2, '0');
-  return `${year}-${month}-${day}`;
+  return joinDateParts(instant.getFullYear(), instant.getMonth() + 1, instant.getDate());
 }
 
 /** Returns `hour`:00 local time on `date`. The default, noon, exists on every daylight saving transition day. */

@@ -11,7 +11,7 @@ import {
   type CountdownCardContent,
 } from '../../../components/CountdownCard';
 import { Touchable } from '../../../components/Touchable';
-import { getUrgency } from '../../../domain/countdown';
+import { formatDayCount, getUrgency } from '../../../domain/countdown';
 import { formatWeekdayDate } from '../../../domain/dateFormat';
 import {
   type DueDate,
@@ -25,11 +25,6 @@ import type { Records } from '../../../domain/records';
 
 /** Dates other than the contest deadline have no fixed period, so their ring shows the last 15 days. */
 const SEGMENT_COUNT = 15;
-
-function formatDayCount(dayCount: number, t: TFunction): string {
-  if (dayCount === 0) return t('countdown.due_today');
-  return t(dayCount < 0 ? 'countdown.daysLate' : 'countdown.daysLeft', { count: Math.abs(dayCount) });
-}
 
 function buildContent({ kind, date, citation }: DueDate, today: IsoDate, t: TFunction): CountdownCardContent {
   if (kind === 'contest')
