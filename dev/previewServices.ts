@@ -33,6 +33,8 @@ function createPreviewCoreServices(parameters: URLSearchParams): FakeCoreService
 }
 
 function seedScenario(core: FakeCoreServices, parameters: URLSearchParams): void {
+  // The launch benchmark subtracts this measure, since a phone does not generate its records.
+  const start = performance.now();
   const now = core.clock.getNow();
   const records = buildScenario(parameters.get('scenario') ?? 'empty', toLocalIsoDate(now));
   const entitlementCache =
@@ -43,6 +45,7 @@ function seedScenario(core: FakeCoreServices, parameters: URLSearchParams): void
     .forEach(({ fileName }, index) =>
       core.files.contents.set(`photos/${fileName}`, createSamplePhotoUri(index)),
     );
+  performance.measure('seed', { start });
 }
 
 /** Makes layouts see `fontScale`. The screenshots enlarge the text itself, which a browser does not scale. */

@@ -1,13 +1,8 @@
-import { execFileSync } from 'node:child_process';
-
 import { defineConfig } from '@playwright/test';
 
-const PORT = Number(process.env.PREVIEW_PORT ?? 8090);
+import { getChromiumOptions } from './support/chromium';
 
-function findChromium() {
-  const command = 'command -v chromium || command -v chromium-browser || command -v google-chrome';
-  return process.env.CHROMIUM_PATH ?? execFileSync('sh', ['-c', command], { encoding: 'utf8' }).trim();
-}
+const PORT = Number(process.env.PREVIEW_PORT ?? 8090);
 
 export default defineConfig({
   outputDir: '../test-results',
@@ -23,17 +18,7 @@ export default defineConfig({
     timezoneId: 'America/Chicago',
     actionTimeout: 20_000,
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: {
-      executablePath: findChromium(),
-      args: [
-        '--disable-gpu',
-        '--disable-quic',
-        '--no-first-run',
-        '--disable-background-networking',
-        '--disable-component-update',
-        '--disable-sync',
-      ],
-    },
+    launchOptions: getChromiumOptions(),
   },
   projects: [
     { name: 'browser', testMatch: '*.spec.ts' },
