@@ -19,13 +19,14 @@ const scrollToGrid = (page: Page) =>
     .getByRole('button', { name: /^Add photo/ })
     .evaluate((tile) => tile.scrollIntoView({ block: 'center' }));
 
-/** Deletes every photo file and reloads, as after a restore from a backup that excludes them. */
-async function reloadWithoutFiles(page: Page) {
+/** Deletes every photo file as a restore from a backup does, then opens the citation. */
+async function openWithoutFiles(page: Page) {
   await page.evaluate(async () => {
     const { files } = window.fakeServices;
     for (const fileName of await files.listFileNames('photos')) await files.deleteFile('photos', fileName);
   });
-  await page.reload();
+  await tap(page, /1926\.501\(b\)\(13\)/);
+  await page.getByText('Photo missing').first().waitFor();
   await scrollToGrid(page);
 }
 
@@ -33,13 +34,13 @@ export const states: ScreenState[] = [
   { name: 'photos-grid', url: proUrl, prepare: scrollToGrid },
   { name: 'photos-grid-lapsed', url: `${citationUrl}?scenario=sample`, prepare: scrollToGrid },
   { name: 'photos-grid-empty-free', url: `${citationUrl}?scenario=state`, prepare: scrollToGrid },
-  { name: 'photos-grid-missing', url: proUrl, prepare: reloadWithoutFiles },
+  { name: 'photos-grid-missing', url: '/?scenario=sample', prepare: openWithoutFiles },
   {
     name: 'photos-grid-many',
     url: `${proUrl}&photos=many`,
     async prepare(page) {
       await addPhotos(page);
-      await page.getByRole('button', { name: 'Show all 202 photos' }).waitFor();
+      await page.getByRole('button', { name: /Show all 202 photos/ }).waitFor();
       await scrollToGrid(page);
     },
   },
@@ -48,7 +49,7 @@ export const states: ScreenState[] = [
     url: `${proUrl}&photos=many`,
     async prepare(page) {
       await addPhotos(page);
-      await tap(page, 'Show all 202 photos');
+      await tap(page, /Show all 202 photos/);
     },
   },
   { name: 'photos-source', url: proUrl, prepare: (page) => tap(page, 'Add photo') },
@@ -80,9 +81,9 @@ export const states: ScreenState[] = [
   { name: 'photos-viewer-long', url: `${citationUrl}?scenario=long`, prepare: openFirstPhoto },
   {
     name: 'photos-viewer-missing',
-    url: proUrl,
+    url: '/?scenario=sample',
     async prepare(page) {
-      await reloadWithoutFiles(page);
+      await openWithoutFiles(page);
       await openFirstPhoto(page);
     },
   },

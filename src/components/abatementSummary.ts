@@ -10,8 +10,8 @@ import type { Tone } from '../theme/tokens';
 import type { TagProps } from './Tag';
 
 interface StatusTag extends TagProps {
-  /** Replaces `label` for screen readers when the visible text needs its context. */
-  spokenLabel?: string;
+  /** For screen readers, the context that `label` lacks. */
+  spokenDetail?: string;
 }
 
 /** What a row says about one abatement. */
@@ -52,8 +52,8 @@ function getReinspectionTag({ reinspection }: Abatement, t: TFunction): StatusTa
   if (reinspection === 'pending') return null;
   const label = t(`reinspection.${reinspection}`);
   return reinspection === 'passed'
-    ? { label, spokenLabel: t('abatement.status.reinspectionPassed'), tone: 'success' }
-    : { label, spokenLabel: t('abatement.status.reinspectionFailed'), tone: 'warning', icon: TriangleAlert };
+    ? { label, spokenDetail: t('abatement.status.reinspectionPassed'), tone: 'success' }
+    : { label, spokenDetail: t('abatement.status.reinspectionFailed'), tone: 'warning', icon: TriangleAlert };
 }
 
 function listTags(abatement: Abatement, group: AbatementGroup, today: IsoDate, t: TFunction): StatusTag[] {
@@ -103,7 +103,8 @@ export function summarizeAbatement(
   };
 }
 
+/** Starts with the visible text in its order, which voice control matches against. */
 export function formatSpokenSummary({ action, subtitle, tags, note }: AbatementSummary): string {
-  const tagLabels = tags.map(({ label, spokenLabel }) => spokenLabel ?? label);
-  return [action, subtitle, ...tagLabels, note?.text].filter(Boolean).join(', ');
+  const visibleTexts = [action, subtitle, ...tags.map(({ label }) => label), note?.text];
+  return [...visibleTexts, ...tags.map(({ spokenDetail }) => spokenDetail)].filter(Boolean).join(', ');
 }

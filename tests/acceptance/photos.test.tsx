@@ -133,7 +133,7 @@ describe('on a citation', () => {
     await openRecord({ photos: Array.from({ length: 200 }, () => ({})) });
     expect(listTiles()).toHaveLength(4);
 
-    await press('Show all 200 photos');
+    await press(/Show all 200 photos/);
 
     expect(screen.getByText('200 photos')).toBeOnTheScreen();
     expect(listTiles().length).toBeLessThan(40);

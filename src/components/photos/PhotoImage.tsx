@@ -1,17 +1,17 @@
 import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { type ReactElement, useMemo, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Size } from '../../domain/photos';
-import { useServices } from '../../hooks/useAppState';
 import { usePalette } from '../../theme/palette';
 import { navy, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
+import type { PhotoFile } from './usePhotoFile';
 
 interface PhotoImageProps {
-  fileName: string;
+  file: PhotoFile;
   /** A `thumbnail` is cropped to its parent. A `full` image is shown whole, on navy. */
   variant: 'thumbnail' | 'full';
   onLoad?: (size: Size) => void;
@@ -38,14 +38,9 @@ function MissingPhoto({ variant }: Pick<PhotoImageProps, 'variant'>): ReactEleme
 }
 
 /** Fills its parent with a stored photo, or with a placeholder when the file is missing or cannot be decoded. */
-export function PhotoImage({ fileName, variant, onLoad }: PhotoImageProps): ReactElement {
-  const { files } = useServices();
-  const [failedFileName, setFailedFileName] = useState<string>();
-  const uri = useMemo(
-    () => (files.hasFile('photos', fileName) ? files.getUri('photos', fileName) : null),
-    [files, fileName],
-  );
-  if (uri === null || failedFileName === fileName) return <MissingPhoto variant={variant} />;
+export function PhotoImage({ file, variant, onLoad }: PhotoImageProps): ReactElement {
+  const { uri, markFailed } = file;
+  if (uri === null) return <MissingPhoto variant={variant} />;
   return (
     <Image
       source={{ uri }}
@@ -56,7 +51,7 @@ export function PhotoImage({ fileName, variant, onLoad }: PhotoImageProps): Reac
       // A disk cache would keep a copy of a deleted photo.
       cachePolicy="memory"
       onLoad={({ source }) => onLoad?.(source)}
-      onError={() => setFailedFileName(fileName)}
+      onError={markFailed}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -10,6 +10,7 @@ import { AppText } from '../AppText';
 import { Tag } from '../Tag';
 import { Touchable } from '../Touchable';
 import { PhotoImage } from './PhotoImage';
+import { usePhotoFile } from './usePhotoFile';
 
 export const PHOTO_COLUMN_COUNT = 3;
 
@@ -28,15 +29,16 @@ interface PhotoTileProps {
 export function PhotoTile({ photo, index, photoCount, onPress }: PhotoTileProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const file = usePhotoFile(photo.fileName);
   const position = t('photos.position', { number: index + 1, count: photoCount });
   return (
     <View style={styles.cell}>
       <Touchable
-        label={photo.caption === '' ? position : `${position}, ${photo.caption}`}
+        label={[position, photo.caption, file.uri === null && t('photos.missing')].filter(Boolean).join(', ')}
         onPress={onPress}
         style={styles.tile}
       >
-        <PhotoImage fileName={photo.fileName} variant="thumbnail" />
+        <PhotoImage file={file} variant="thumbnail" />
       </Touchable>
     </View>
   );
@@ -46,16 +48,16 @@ export function PhotoTile({ photo, index, photoCount, onPress }: PhotoTileProps)
 export function MorePhotosTile({ photo, index, photoCount, onPress }: PhotoTileProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const file = usePhotoFile(photo.fileName);
+  const moreCount = photoCount - index;
   return (
     <View style={styles.cell}>
-      <Touchable label={t('photos.showAll', { count: photoCount })} onPress={onPress} style={styles.tile}>
-        <View style={StyleSheet.absoluteFill}>
-          <PhotoImage fileName={photo.fileName} variant="thumbnail" />
-        </View>
+      <Touchable label={t('photos.showAll', { moreCount, photoCount })} onPress={onPress} style={styles.tile}>
+        {file.uri !== null && <PhotoImage file={file} variant="thumbnail" />}
         <View style={styles.scrim} />
         <View style={styles.centered}>
           <AppText variant="heading" color={navy.text} maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
-            {t('photos.moreCount', { count: photoCount - index })}
+            {t('photos.moreCount', { moreCount })}
           </AppText>
         </View>
       </Touchable>
@@ -112,6 +114,7 @@ const useStyles = createStyleHook((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
     borderWidth: 1.5,
     borderStyle: 'dashed',

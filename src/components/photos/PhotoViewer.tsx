@@ -41,7 +41,9 @@ function CaptionButton({ caption, onPress }: { caption: string; onPress: () => v
       <AppText variant="bodyStrong" color={color} style={styles.caption}>
         {hasCaption ? caption : t('photos.viewer.addCaption')}
       </AppText>
-      <Pencil size={16} color={navy.ring.normal} />
+      <View>
+        <Pencil size={16} color={navy.ring.normal} />
+      </View>
     </Touchable>
   );
 }
@@ -137,7 +139,12 @@ export function PhotoViewer(props: PhotoViewerProps): ReactElement | null {
             />
           )}
         </View>
-        <AppText variant="secondary" color={navy.textSecondary} style={styles.time}>
+        <AppText
+          variant="secondary"
+          color={navy.textSecondary}
+          maxFontSizeMultiplier={1.4}
+          style={styles.time}
+        >
           {formatPhotoTime(photo, t)}
         </AppText>
         <View style={styles.arrow}>

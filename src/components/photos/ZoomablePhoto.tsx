@@ -6,6 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Size } from '../../domain/photos';
 import { PhotoImage } from './PhotoImage';
+import { usePhotoFile } from './usePhotoFile';
 import { applyPan, applyZoom, fitSize, IDENTITY_TRANSFORM } from './zoomTransform';
 
 interface ZoomablePhotoProps {
@@ -27,6 +28,7 @@ export function ZoomablePhoto({
   isZoomed,
   onZoomChange,
 }: ZoomablePhotoProps): ReactElement {
+  const file = usePhotoFile(fileName);
   const [imageSize, setImageSize] = useState(pageSize);
   const transform = useSharedValue(IDENTITY_TRANSFORM);
   const bounds = { pageSize, contentSize: fitSize(imageSize, pageSize) };
@@ -74,7 +76,7 @@ export function ZoomablePhoto({
     >
       <View collapsable={false} style={[styles.page, pageSize]}>
         <Animated.View style={[styles.content, animatedStyle]}>
-          <PhotoImage fileName={fileName} variant="full" onLoad={setImageSize} />
+          <PhotoImage file={file} variant="full" onLoad={setImageSize} />
         </Animated.View>
       </View>
     </GestureDetector>

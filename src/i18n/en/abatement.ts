@@ -49,7 +49,7 @@ export const abatement = {
     suspendedHint: 'While this item is contested. Reminders pause until you record an outcome.',
     proofSection: 'Proof',
     proof: 'Proof note',
-    proofPlaceholder: 'Invoice, training record, witness',
+    proofPlaceholder: 'Like an invoice or a training record',
     certificationSection: 'Certification',
     certificationHint:
       'Send the area office a signed statement within {{dayCount}} calendar days after the due date.',

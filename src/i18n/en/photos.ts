@@ -3,8 +3,8 @@ export const photos = {
   correctionTitle: 'Photos of the correction',
   add: 'Add photo',
   addWithPro: 'Add photo, Pro',
-  showAll: 'Show all {{count}} photos',
-  moreCount: '+{{count}}',
+  showAll: '{{moreCount}} more. Show all {{photoCount}} photos',
+  moreCount: '+{{moreCount}}',
   count_one: '{{count}} photo',
   count_other: '{{count}} photos',
   position: 'Photo {{number}} of {{count}}',
@@ -21,11 +21,11 @@ export const photos = {
   denied: {
     camera: {
       title: 'Camera access is off',
-      message: 'Allow CiteClock to use the camera in Settings, or choose a photo you already took.',
+      message: 'Turn it on in Settings, or choose a photo you already took.',
     },
     library: {
       title: 'Photo access is off',
-      message: 'Allow CiteClock to use your photos in Settings, or take a new photo.',
+      message: 'Turn it on in Settings, or take a new photo.',
     },
     openSettings: 'Open Settings',
   },
