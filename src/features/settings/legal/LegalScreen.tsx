@@ -1,27 +1,22 @@
-import type { LucideIcon } from 'lucide-react-native';
-import FileText from 'lucide-react-native/icons/file-text';
-import Scale from 'lucide-react-native/icons/scale';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { ListRow } from '../../../components/ListRow';
 import { NavyPanel } from '../../../components/NavyPanel';
 import { ScrollScreen } from '../../../components/Screen';
-import { SurfaceCard } from '../../../components/SurfaceCard';
+import { RowGroup, SurfaceCard } from '../../../components/SurfaceCard';
 import { StackTitleBar } from '../../../components/TitleBar';
 import { usePalette } from '../../../theme/palette';
 import { navy, spacing } from '../../../theme/tokens';
+import { LEGAL_PAGE_ICONS, LEGAL_PAGES, type LegalPage } from './legalPages';
 
-interface LegalScreenProps {
-  name: 'disclaimers' | 'terms' | 'privacy';
-  icon: LucideIcon;
-}
-
-function LegalScreen({ name, icon: Icon }: LegalScreenProps): ReactElement {
+function LegalScreen({ name }: { name: LegalPage }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  const Icon = LEGAL_PAGE_ICONS[name];
   const sections = t(`settings.legal.${name}.sections`, { returnObjects: true });
   return (
     <ScrollScreen titleBar={<StackTitleBar title={t(`settings.legal.${name}.title`)} />}>
@@ -43,20 +38,30 @@ function LegalScreen({ name, icon: Icon }: LegalScreenProps): ReactElement {
           </View>
         ))}
       </SurfaceCard>
+      <RowGroup>
+        {LEGAL_PAGES.filter((page) => page !== name).map((page) => (
+          <ListRow
+            key={page}
+            icon={LEGAL_PAGE_ICONS[page]}
+            title={t(`settings.legal.${page}.title`)}
+            onPress={() => router.replace(`/legal/${page}`)}
+          />
+        ))}
+      </RowGroup>
     </ScrollScreen>
   );
 }
 
 export function DisclaimersScreen(): ReactElement {
-  return <LegalScreen name="disclaimers" icon={Scale} />;
+  return <LegalScreen name="disclaimers" />;
 }
 
 export function TermsScreen(): ReactElement {
-  return <LegalScreen name="terms" icon={FileText} />;
+  return <LegalScreen name="terms" />;
 }
 
 export function PrivacyScreen(): ReactElement {
-  return <LegalScreen name="privacy" icon={ShieldCheck} />;
+  return <LegalScreen name="privacy" />;
 }
 
 const styles = StyleSheet.create({

@@ -1,11 +1,8 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Building from 'lucide-react-native/icons/building-2';
-import FileText from 'lucide-react-native/icons/file-text';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Scale from 'lucide-react-native/icons/scale';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +20,7 @@ import { TabTitleBar } from '../../../components/TitleBar';
 import { useRecordState, useSettings } from '../../../hooks/useAppState';
 import { spacing } from '../../../theme/tokens';
 import { formatLeadSummary } from '../leadTimes/leadTimes';
+import { LEGAL_PAGE_ICONS, LEGAL_PAGES } from '../legal/legalPages';
 import { AppLockRow } from './AppLockRow';
 import { PlanCard } from './PlanCard';
 import { RestorePurchasesRow } from './RestorePurchasesRow';
@@ -106,21 +104,15 @@ function DataSection(): ReactElement {
   );
 }
 
-const LEGAL_PAGES = [
-  { name: 'disclaimers', icon: Scale },
-  { name: 'terms', icon: FileText },
-  { name: 'privacy', icon: ShieldCheck },
-] as const;
-
 function AboutSection(): ReactElement {
   const { t } = useTranslation();
   return (
     <Section title={t('settings.sections.about')}>
       <RowGroup>
-        {LEGAL_PAGES.map(({ name, icon }) => (
+        {LEGAL_PAGES.map((name) => (
           <ListRow
             key={name}
-            icon={icon}
+            icon={LEGAL_PAGE_ICONS[name]}
             title={t(`settings.legal.${name}.title`)}
             onPress={() => router.navigate(`/legal/${name}`)}
           />
