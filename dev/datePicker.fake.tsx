@@ -7,13 +7,8 @@ import { AppText } from '../src/components/AppText';
 import { RoundButton } from '../src/components/RoundButton';
 import { Touchable } from '../src/components/Touchable';
 import { formatLongDate } from '../src/domain/dateFormat';
-import {
-  addCalendarDays,
-  fromDayNumber,
-  getWeekdayIndex,
-  type IsoDate,
-  toDayNumber,
-} from '../src/domain/isoDate';
+import { addCalendarDays, fromDayNumber, type IsoDate, toDayNumber } from '../src/domain/isoDate';
+import { getWeekdayIndex } from '../src/domain/workingDays';
 import type { DatePicker, DatePickerProps } from '../src/services/datePicker';
 import { createStyleHook, usePalette } from '../src/theme/palette';
 import { radius, spacing, typography } from '../src/theme/tokens';

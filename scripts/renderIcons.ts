@@ -2,6 +2,8 @@ import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { getChromiumOptions } from '../e2e/support/chromium';
+
 const IMAGE_DIRECTORY = path.resolve(__dirname, '../assets/images');
 
 /** The edge length in pixels of the PNG that is rendered from each SVG. */
@@ -15,7 +17,7 @@ const IMAGE_SIZES = {
 };
 
 async function renderIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium' });
+  const browser = await chromium.launch(getChromiumOptions());
   const page = await browser.newPage();
   for (const [name, size] of Object.entries(IMAGE_SIZES)) {
     const svg = readFileSync(path.join(IMAGE_DIRECTORY, `${name}.svg`), 'utf8');

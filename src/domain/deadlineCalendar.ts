@@ -4,9 +4,9 @@ import {
   getContestRule,
   getContestStartDate,
 } from './contestDeadline';
-import { findHoliday, type Holiday } from './holidays';
-import { fromDayNumber, getWeekdayIndex, type IsoDate, toDayNumber } from './isoDate';
-import { isCountedDay } from './workingDays';
+import { type Holiday, HOLIDAYS } from './holidays';
+import { fromDayNumber, type IsoDate, toDayNumber } from './isoDate';
+import { getWeekdayIndex, isCountedDay } from './workingDays';
 
 export interface CalendarDay {
   date: IsoDate;
@@ -43,6 +43,8 @@ export function buildDeadlineCalendar(input: DeadlineInput): DeadlineCalendar {
   }
   const skippedHolidays = weeks
     .flat()
-    .flatMap(({ date, role }) => (role === 'holiday' ? (findHoliday(toDayNumber(date)) ?? []) : []));
+    .flatMap(({ date, role }) =>
+      role === 'holiday' ? HOLIDAYS.filter((holiday) => holiday.date === date) : [],
+    );
   return { weeks, skippedHolidays };
 }

@@ -1,5 +1,5 @@
 import holidayData from '../../assets/data/holidays.json';
-import { type IsoDate, toDayNumber } from './isoDate';
+import type { IsoDate } from './isoDate';
 
 export interface Holiday {
   date: IsoDate;
@@ -10,14 +10,8 @@ export interface Holiday {
 export const MIN_YEAR = 2010;
 export const MAX_YEAR = 2060;
 
-const holidaysByDayNumber = new Map<number, Holiday>(
-  holidayData.map((holiday) => [toDayNumber(holiday.date), holiday]),
-);
-
-/** Returns the federal holiday observed on `dayNumber`, if any. */
-export function findHoliday(dayNumber: number): Holiday | undefined {
-  return holidaysByDayNumber.get(dayNumber);
-}
+/** The federal holidays on their observed dates, in date order. */
+export const HOLIDAYS: readonly Holiday[] = holidayData;
 
 export function isInHolidayRange(date: IsoDate): boolean {
   const year = Number(date.slice(0, 4));

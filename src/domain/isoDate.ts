@@ -6,8 +6,6 @@ export type IsoDateTime = string;
 
 export const MILLISECONDS_PER_DAY = 86_400_000;
 
-const UNIX_EPOCH_WEEKDAY_INDEX = 3;
-
 function joinDateParts(year: number, month: number, day: number): IsoDate {
   return `${year}-${month < 10 ? '0' : ''}${month}-${day < 10 ? '0' : ''}${day}`;
 }
@@ -20,11 +18,6 @@ export function toDayNumber(date: IsoDate): number {
 export function fromDayNumber(dayNumber: number): IsoDate {
   const instant = new Date(dayNumber * MILLISECONDS_PER_DAY);
   return joinDateParts(instant.getUTCFullYear(), instant.getUTCMonth() + 1, instant.getUTCDate());
-}
-
-/** Returns 0 for Monday through 6 for Sunday. */
-export function getWeekdayIndex(dayNumber: number): number {
-  return (dayNumber + UNIX_EPOCH_WEEKDAY_INDEX) % 7;
 }
 
 export function addCalendarDays(date: IsoDate, dayCount: number): IsoDate {

@@ -1,5 +1,5 @@
-import { findHoliday } from './holidays';
-import { fromDayNumber, getWeekdayIndex, type IsoDate, toDayNumber } from './isoDate';
+import { HOLIDAYS } from './holidays';
+import { fromDayNumber, type IsoDate, toDayNumber } from './isoDate';
 
 /**
  * `working_days` excludes weekends and federal holidays. `weekdays` excludes only weekends: state holidays are
@@ -7,12 +7,19 @@ import { fromDayNumber, getWeekdayIndex, type IsoDate, toDayNumber } from './iso
  */
 export type DayUnit = 'working_days' | 'weekdays' | 'calendar_days';
 
+const UNIX_EPOCH_WEEKDAY_INDEX = 3;
 const SATURDAY_INDEX = 5;
+const HOLIDAY_DAY_NUMBERS = new Set(HOLIDAYS.map(({ date }) => toDayNumber(date)));
+
+/** Returns 0 for Monday through 6 for Sunday. */
+export function getWeekdayIndex(dayNumber: number): number {
+  return (dayNumber + UNIX_EPOCH_WEEKDAY_INDEX) % 7;
+}
 
 export function isCountedDay(dayNumber: number, unit: DayUnit): boolean {
   if (unit === 'calendar_days') return true;
   if (getWeekdayIndex(dayNumber) >= SATURDAY_INDEX) return false;
-  return unit === 'weekdays' || findHoliday(dayNumber) === undefined;
+  return unit === 'weekdays' || !HOLIDAY_DAY_NUMBERS.has(dayNumber);
 }
 
 /** Returns the date `dayCount` counted days after `start`, or before it when `dayCount` is negative. */

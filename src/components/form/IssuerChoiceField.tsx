@@ -3,6 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FEDERAL } from '../../domain/contestDeadline';
+import { formatIssuer } from '../../domain/issuer';
 import type { StatePlan } from '../../domain/statePlans';
 import { ChoiceField } from './ChoiceField';
 import type { FieldProps } from './FieldFrame';
@@ -29,10 +30,7 @@ export function IssuerChoiceField<Values extends FieldValues>({
           ? t('citations.editor.publicOnlyHint', { state: plan.name })
           : t('citations.editor.issuerHint')
       }
-      choices={[
-        { value: FEDERAL, label: t('citations.editor.federalIssuer') },
-        { value: plan.stateCode, label: t('citations.editor.stateIssuer', { state: plan.name }) },
-      ]}
+      choices={[FEDERAL, plan.stateCode].map((value) => ({ value, label: formatIssuer(value, t) }))}
     />
   );
 }

@@ -14,7 +14,7 @@ import { findStateName } from '../../../domain/statePlans';
 import { joinDetails } from '../../../domain/text';
 import { usePalette } from '../../../theme/palette';
 import { spacing } from '../../../theme/tokens';
-import { formatIssuer } from '../formatIssuer';
+import { formatIssuer } from '../../../domain/issuer';
 
 /** A label and its value. A null value omits the row. */
 type Fact = [label: string, value: string | null];

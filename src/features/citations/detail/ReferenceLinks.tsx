@@ -15,7 +15,7 @@ import {
   getClassificationArticleId,
   getStatePlanArticleId,
 } from '../../../domain/reference';
-import { formatIssuer } from '../formatIssuer';
+import { formatIssuer } from '../../../domain/issuer';
 
 function openArticle(articleId: string): void {
   router.navigate(`/article/${articleId}`);

@@ -4,19 +4,17 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { ChoiceField } from '../../../components/form/ChoiceField';
+import { IssuerChoiceField } from '../../../components/form/IssuerChoiceField';
 import { PickerField, STATE_OPTIONS } from '../../../components/form/PickerField';
 import { TextField } from '../../../components/form/TextField';
 import { OptionSheet } from '../../../components/OptionSheet';
 import { RoundButton } from '../../../components/RoundButton';
-import { FEDERAL } from '../../../domain/contestDeadline';
 import { getDefaultIssuer } from '../../../domain/forms/citationForm';
 import { MAX_LENGTHS } from '../../../domain/model';
 import { isFeatureAllowed } from '../../../domain/planLimits';
 import { findSiteByName } from '../../../domain/sites';
 import { findStateName, findStatePlan } from '../../../domain/statePlans';
 import { useEntitlement, useRecords } from '../../../hooks/useAppState';
-import { formatIssuer } from '../formatIssuer';
 import type { CitationFormProps } from './citationFormTypes';
 
 function IssuerField({ form }: CitationFormProps): ReactElement | null {
@@ -28,16 +26,11 @@ function IssuerField({ form }: CitationFormProps): ReactElement | null {
   const plan = findStatePlan(issuer) ?? findStatePlan(stateCode);
   if (plan === undefined) return null;
   return (
-    <ChoiceField
+    <IssuerChoiceField
       control={form.control}
       name="issuingAuthority"
       label={t('citations.editor.issuer')}
-      hint={
-        plan.coverage === 'public_only'
-          ? t('citations.editor.publicOnlyHint', { state: plan.name })
-          : t('citations.editor.issuerHint')
-      }
-      choices={[FEDERAL, plan.stateCode].map((value) => ({ value, label: formatIssuer(value, t) }))}
+      plan={plan}
       onChoiceChange={() => form.setValue('contestDeadlineOverride', null)}
     />
   );

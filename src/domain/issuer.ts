@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import { FEDERAL } from '../../domain/contestDeadline';
-import { findStateName } from '../../domain/statePlans';
+import { FEDERAL } from './contestDeadline';
+import { findStateName } from './statePlans';
 
 export function formatIssuer(issuingAuthority: string, t: TFunction): string {
   return issuingAuthority === FEDERAL
