@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import { formatCountdown, getCountdown, getUrgency, isDeadlineEstimated, type Urgency } from './countdown';
-import { formatShortDate, formatWeekdayDate } from './dateFormat';
+import { formatCountdown, formatDayCount, getUrgency, isDeadlineEstimated, type Urgency } from './countdown';
 import { type DueDate, getDueDateRoute } from './dueDates';
 import { countCalendarDays, type IsoDate } from './isoDate';
+import type { WidgetFormatter } from './widgetFormatter';
 
 /** One date or message as finished text. No field names a site, a standard or a penalty. */
 export interface WidgetItem {
@@ -57,20 +57,22 @@ function buildFullRing(ringText: string, urgency: Urgency): Ring {
   };
 }
 
-function formatSummary({ kind, date }: DueDate, today: IsoDate, t: TFunction): string {
-  return t(date === today ? 'widgets.summary.today' : 'widgets.summary.dated', {
-    kind: t(`widgets.shortKind.${kind}`),
-    date: formatShortDate(date, today),
-  });
+function formatSummary({ kind, date }: DueDate, today: IsoDate, formatter: WidgetFormatter): string {
+  const { t, formatShortDate } = formatter;
+  const shortKind = t(`widgets.shortKind.${kind}`);
+  if (date === today) return t('widgets.summary.today', { kind: shortKind });
+  return t('widgets.summary.dated', { kind: shortKind, date: formatShortDate(date, today) });
 }
 
-function getContestStatus(dueDate: DueDate, today: IsoDate, t: TFunction): Status {
-  const countdown = getCountdown(dueDate.citation, today);
+function getContestStatus(dueDate: DueDate, today: IsoDate, formatter: WidgetFormatter): Status {
+  const { t, getOpenCountdown } = formatter;
   const label = t(isDeadlineEstimated(dueDate.citation) ? 'widgets.estimatedContest' : 'dueDateKind.contest');
-  const summary = formatSummary(dueDate, today, t);
-  if (countdown.phase === 'possibly_closed') {
+  const summary = formatSummary(dueDate, today, formatter);
+  // Only an estimated deadline is shown after its date.
+  if (dueDate.date < today) {
     return { ...buildFullRing('?', 'inactive'), label, detail: t('widgets.possiblyClosed'), summary };
   }
+  const countdown = getOpenCountdown(dueDate.citation, today);
   return {
     ...buildCountingRing(countdown.remainingDayCount, countdown.totalDayCount, countdown.urgency),
     label,
@@ -79,26 +81,27 @@ function getContestStatus(dueDate: DueDate, today: IsoDate, t: TFunction): Statu
   };
 }
 
-function getStatus(dueDate: DueDate, today: IsoDate, t: TFunction): Status {
+function getStatus(dueDate: DueDate, today: IsoDate, formatter: WidgetFormatter): Status {
   const { kind, date } = dueDate;
-  if (kind === 'contest') return getContestStatus(dueDate, today, t);
+  if (kind === 'contest') return getContestStatus(dueDate, today, formatter);
+  const { t } = formatter;
   const dayCount = countCalendarDays(today, date);
+  const detail = formatDayCount(dayCount, t);
   if (dayCount < 0) {
     const label = t('widgets.summary.overdue', { kind: t(`widgets.shortKind.${kind}`) });
-    const detail = t('countdown.daysLate', { count: -dayCount });
     return { ...buildFullRing('!', 'critical'), label, detail, summary: label };
   }
   return {
     ...buildCountingRing(dayCount, DEFAULT_SEGMENT_COUNT, getUrgency(dayCount)),
     label: t(`dueDateKind.${kind}`),
-    detail: dayCount === 0 ? t('countdown.due_today') : t('countdown.daysLeft', { count: dayCount }),
-    summary: formatSummary(dueDate, today, t),
+    detail,
+    summary: formatSummary(dueDate, today, formatter),
   };
 }
 
-export function buildDueDateItem(dueDate: DueDate, today: IsoDate, t: TFunction): WidgetItem {
-  const status = getStatus(dueDate, today, t);
-  const headline = formatWeekdayDate(dueDate.date, today);
+export function buildDueDateItem(dueDate: DueDate, today: IsoDate, formatter: WidgetFormatter): WidgetItem {
+  const status = getStatus(dueDate, today, formatter);
+  const headline = formatter.formatWeekdayDate(dueDate.date, today);
   return {
     ...status,
     headline,

@@ -5,6 +5,7 @@ import { type DueDate, findEarliestDueDate, findNextDueDate, listDueDates } from
 import { addCalendarDays, compareDates, type IsoDate } from './isoDate';
 import type { Entitlement } from './model';
 import type { Records } from './records';
+import { createWidgetFormatter } from './widgetFormatter';
 import { buildDueDateItem, buildMessageItem, type WidgetItem } from './widgetItem';
 
 /** What the widgets show on one day. */
@@ -88,12 +89,14 @@ export function buildWidgetSnapshot(
   const selectDueDates = createDueDateSelector(records, startDate);
   if (selectDueDates(startDate).length === 0) return { entries: {}, fallback: idleEntry };
 
+  const formatter = createWidgetFormatter(startDate, t);
+
   function buildEntry(day: IsoDate): WidgetEntry {
     const [primary, secondary] = selectDueDates(day);
     if (primary === undefined) return idleEntry;
     return {
-      primary: buildDueDateItem(primary, day, t),
-      secondary: secondary === undefined ? unreadableItem : buildDueDateItem(secondary, day, t),
+      primary: buildDueDateItem(primary, day, formatter),
+      secondary: secondary === undefined ? unreadableItem : buildDueDateItem(secondary, day, formatter),
     };
   }
 
