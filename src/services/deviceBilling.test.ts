@@ -147,6 +147,12 @@ describe('getEntitlement', () => {
     await expect(deviceBilling.getEntitlement()).rejects.toThrow('network is unavailable');
   });
 
+  test('rejects an empty answer given on a network that does not reach the store', async () => {
+    mockStoreModule().getProducts.mockRejectedValue(new Error('networkError'));
+
+    await expect(deviceBilling.getEntitlement()).rejects.toThrow('networkError');
+  });
+
   test('rejects when the store fails', async () => {
     mockStoreModule().getOwnedProductIds.mockRejectedValue(new Error('responseCode 2'));
 

@@ -5,14 +5,20 @@ import { deviceClock } from './clock';
 
 const ALL_PRODUCT_IDS = [PRODUCT_IDS.annual, PRODUCT_IDS.lifetime];
 
-/** Rejects an empty answer given offline, which may be an empty cache rather than the absence of a purchase. */
-async function getOwnedProductIds(): Promise<ProductId[]> {
+/** The product request covers Wi-Fi without Internet access, which iOS reports as an available network. */
+async function assertStoreReachable(): Promise<void> {
   const store = getStoreBillingModule();
-  const storeProductIds = await store.getOwnedProductIds();
-  const ownedProductIds = ALL_PRODUCT_IDS.filter((id) => storeProductIds.includes(id));
-  if (ownedProductIds.length === 0 && !(await store.isNetworkAvailable())) {
+  if (!(await store.isNetworkAvailable())) {
     throw new Error('The store returned no purchases while the network is unavailable');
   }
+  await store.getProducts(PRODUCT_IDS.annual, PRODUCT_IDS.lifetime);
+}
+
+/** Rejects an empty answer given offline, which may be an empty cache rather than the absence of a purchase. */
+async function getOwnedProductIds(): Promise<ProductId[]> {
+  const storeProductIds = await getStoreBillingModule().getOwnedProductIds();
+  const ownedProductIds = ALL_PRODUCT_IDS.filter((id) => storeProductIds.includes(id));
+  if (ownedProductIds.length === 0) await assertStoreReachable();
   return ownedProductIds;
 }
 
