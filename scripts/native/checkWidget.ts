@@ -18,6 +18,7 @@ const RECEIVER_ACTIONS = [
   'android.intent.action.TIMEZONE_CHANGED',
   'android.intent.action.TIME_SET',
 ];
+const REMOTE_VIEW_CLASSES = ['FrameLayout', 'ImageView', 'LinearLayout', 'TextView'];
 
 const SOURCE_DIRECTORY = path.resolve(__dirname, '../..');
 const TARGET_DIRECTORY = path.join(SOURCE_DIRECTORY, 'targets/widget');
@@ -62,6 +63,13 @@ function checkExtension(iosDirectory: string): void {
     }
   });
 
+  runCheck('Widget: the writer and the extension each declare the App Group reason for UserDefaults', () => {
+    const reasonPattern = /NSPrivacyAccessedAPICategoryUserDefaults[^]*<string>1C8F\.1</;
+    assert.match(readTextFile(TARGET_DIRECTORY, 'PrivacyInfo.xcprivacy'), reasonPattern);
+    assert.match(readTextFile(MODULE_DIRECTORY, 'ios/PrivacyInfo.xcprivacy'), reasonPattern);
+    assert.match(concatenateFiles(MODULE_DIRECTORY, '.podspec'), /resource_bundles.*PrivacyInfo\.xcprivacy/);
+  });
+
   runCheck('Widget: the Swift writer and reader use the same App Group and key', () => {
     const constantPattern = /^private let (?:appGroup|snapshotKey) = "(.+)"$/gm;
     const writerConstants = listMatches(concatenateFiles(MODULE_DIRECTORY, '.swift'), constantPattern);
@@ -83,6 +91,14 @@ function checkReceiver(androidDirectory: string): void {
     assert.deepEqual(listMatches(receiver, /<action android:name="([^"]+)"/g), RECEIVER_ACTIONS);
     assert.match(receiver, /android:resource="@xml\/deadline_widget_info"/);
     assert.ok(existsSync(path.join(KOTLIN_DIRECTORY, 'DeadlineWidgetProvider.kt')));
+  });
+
+  runCheck('Widget: the Android layouts use only views that RemoteViews can inflate', () => {
+    const layouts = concatenateFiles(path.join(RESOURCE_DIRECTORY, 'layout'), '.xml');
+    assert.deepEqual(
+      listMatches(layouts, /<([\w.]+)/g).filter((view) => !REMOTE_VIEW_CLASSES.includes(view)),
+      [],
+    );
   });
 
   runCheck('Widget: every Android resource that the Kotlin and XML refer to exists', () => {
