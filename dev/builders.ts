@@ -20,6 +20,7 @@ export function buildSite(overrides: Partial<Site> = {}): Site {
     stateCode: 'TX',
     address: '',
     areaOfficeAddress: '',
+    forumAddress: '',
     createdAt: CREATED_AT,
     ...overrides,
   };

@@ -56,6 +56,8 @@ export const siteSchema = z.object({
   stateCode: z.string().length(2).nullable(),
   address: z.string().max(MAX_LENGTHS.address),
   areaOfficeAddress: z.string().max(MAX_LENGTHS.address),
+  /** The address of the board or court that receives a contest in place of the area office in some states. */
+  forumAddress: z.string().max(MAX_LENGTHS.address),
   createdAt: dateTime,
 });
 
@@ -162,7 +164,7 @@ export const citationRecordSchema = z.object({
 export const draftSchema = z.object({
   /** The editor's route, which identifies the draft and reopens it. */
   route: z.string(),
-  kind: z.enum(['citation', 'abatement', 'event', 'outcome']),
+  kind: z.enum(['citation', 'abatement', 'event', 'outcome', 'profile', 'letter_details']),
   /** The citation that must exist for the editor to open, if any. */
   citationId: id.nullable(),
   values: z.record(z.string(), z.unknown()),

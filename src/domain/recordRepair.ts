@@ -58,6 +58,7 @@ export function buildMissingSites(records: Records, getSiteName: (siteNumber: nu
       stateCode: null,
       address: '',
       areaOfficeAddress: '',
+      forumAddress: '',
       createdAt: citation.createdAt,
     });
   }

@@ -49,6 +49,7 @@ function resolveSite(
     stateCode: siteStateCode,
     address: '',
     areaOfficeAddress: '',
+    forumAddress: '',
     createdAt: context.now,
   };
 }

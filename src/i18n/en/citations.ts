@@ -39,6 +39,8 @@ export const citations = {
       abatement: "You have an abatement that isn't saved yet.",
       event: "You have an event that isn't saved yet.",
       outcome: "You have an outcome that isn't saved yet.",
+      profile: "You have business details that aren't saved yet.",
+      letter_details: "You have letter details that aren't saved yet.",
     },
     continueDraft: 'Continue',
   },
