@@ -1,5 +1,4 @@
 import { createFakeCoreServices } from '../dev/coreServices.fake';
-import { loadPendingPhotoOwner } from '../src/storage/pendingPhotoOwner';
 // The exact keys and values of a format 1 database. Phones hold such data, so the file must never be edited.
 import fixture from './fixtures/storageFormat1.json';
 import { openRepository } from './support/repository';
@@ -36,9 +35,9 @@ test('opens format 1 with every stored value intact', async () => {
 });
 
 test('opens the pending photo owner of format 1', async () => {
-  expect(await loadPendingPhotoOwner(createServices().keyValueStorage)).toEqual(
-    JSON.parse(fixture.pendingPhotoOwner),
-  );
+  const data = await openRepository(createServices());
+
+  expect(data.pendingPhotoOwner).toEqual(JSON.parse(fixture.pendingPhotoOwner));
 });
 
 test('the fixture has a non-empty value for every field', () => {

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import type { TFunction } from 'i18next';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { formatMediumDate } from './dateFormat';
 import { type IsoDateTime, toLocalIsoDate } from './isoDate';
@@ -12,6 +12,14 @@ export const MAX_PHOTO_EDGE = 2048;
 export const photoContentSchema = photoSchema.omit({ ownerType: true, ownerId: true });
 
 export type PhotoContent = z.infer<typeof photoContentSchema>;
+
+export const photoOwnerSchema = z.union([
+  z.object({ citationId: z.string() }),
+  z.object({ draftRoute: z.string() }),
+]);
+
+/** A saved citation, or the draft of an editor that keeps its photos in `values.photos`. */
+export type PhotoOwner = z.infer<typeof photoOwnerSchema>;
 
 export type PhotoSource = 'camera' | 'library';
 

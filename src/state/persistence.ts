@@ -1,5 +1,6 @@
 import { toLocalIsoDate } from '../domain/isoDate';
 import { DEFAULT_SETTINGS, type Draft, type Reminder, type Settings } from '../domain/model';
+import type { PhotoOwner } from '../domain/photos';
 import { buildMissingSites } from '../domain/recordRepair';
 import { applyOperations, type ChangeContext, type RecordOperation, type Records } from '../domain/records';
 import { t } from '../i18n';
@@ -25,6 +26,7 @@ export interface Persistence {
   saveDraft(draft: Draft): Promise<void>;
   deleteDraft(route: string): Promise<void>;
   saveReminders(reminders: readonly Reminder[]): Promise<void>;
+  savePendingPhotoOwner(owner: PhotoOwner | null): Promise<void>;
   /** Deletes those of `fileNames` that no record or draft refers to. */
   releasePhotoFiles(fileNames: readonly string[]): Promise<void>;
   /**
@@ -141,6 +143,12 @@ export function createPersistence(services: CoreServices, store: RecordStore): P
       enqueueWrite(async () => {
         await repository.saveReminders(reminders);
         store.setState({ reminders });
+      }),
+
+    savePendingPhotoOwner: (pendingPhotoOwner) =>
+      enqueueWrite(async () => {
+        await repository.savePendingPhotoOwner(pendingPhotoOwner);
+        store.setState({ pendingPhotoOwner });
       }),
 
     releasePhotoFiles: (fileNames) =>

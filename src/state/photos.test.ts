@@ -3,10 +3,9 @@ import { createFakePhotoCapture } from '../../dev/photoCapture.fake';
 import { buildCitationRecord, buildRecords } from '../../tests/support/builders';
 import { loadCoreState } from '../../tests/support/coreState';
 import type { Entitlement } from '../domain/model';
-import type { PhotoSource } from '../domain/photos';
+import type { PhotoOwner, PhotoSource } from '../domain/photos';
 import { ProRequiredError } from '../domain/planLimits';
 import { getCitationRecord } from '../domain/records';
-import type { PhotoOwner } from '../storage/pendingPhotoOwner';
 import { createCoreState } from './coreState';
 import { createPhotoState } from './photos';
 
@@ -41,6 +40,16 @@ async function loadFixtureWithPhoto() {
   const { photos } = await fixture.importPhotos('camera');
   await fixture.state.attachCitationPhotos(citationId, photos);
   return { ...(await launchApp(fixture.services, 'free')), photoId: photos[0]!.id };
+}
+
+type Fixture = Awaited<ReturnType<typeof loadFixture>>;
+
+/** Opens a camera that never returns. */
+function openPendingCamera({ photoCapture, state }: Fixture, owner: PhotoOwner) {
+  return new Promise<void>((resolveOpened) => {
+    photoCapture.pickImages = () => new Promise(() => resolveOpened());
+    void state.importPhotos('camera', owner);
+  });
 }
 
 describe('importPhotos', () => {
@@ -130,13 +139,19 @@ test('deleting a photo deletes its file', async () => {
   expect(await listFiles()).toEqual([]);
 });
 
+test('deleteAllData deletes the owner of an open picker', async () => {
+  const fixture = await loadFixture();
+  await openPendingCamera(fixture, { citationId });
+
+  await fixture.core.persistence.deleteAllData();
+
+  expect([...fixture.services.keyValueStorage.values.keys()]).not.toContain('pendingPhotoOwner');
+});
+
 describe('recoverPendingPhoto', () => {
-  /** Opens a camera that never returns, then launches a second app instance that has a pending image. */
-  async function relaunchBehindCamera(fixture: Awaited<ReturnType<typeof loadFixture>>, owner: PhotoOwner) {
-    await new Promise<void>((resolveOpened) => {
-      fixture.photoCapture.pickImages = () => new Promise(() => resolveOpened());
-      void fixture.state.importPhotos('camera', owner);
-    });
+  /** Opens the camera, then launches a second app instance that has a pending image. */
+  async function relaunchBehindCamera(fixture: Fixture, owner: PhotoOwner) {
+    await openPendingCamera(fixture, owner);
     const relaunched = await launchApp(fixture.services);
     relaunched.photoCapture.pendingImageCount = 1;
     return relaunched;

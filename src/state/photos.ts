@@ -1,15 +1,9 @@
 import { buildAttachPhotos, buildDeletePhoto, buildSetCaption } from '../domain/changes/photoChanges';
 import type { Entitlement } from '../domain/model';
-import { type PhotoContent, photoContentSchema, type PhotoSource } from '../domain/photos';
+import { type PhotoContent, photoContentSchema, type PhotoOwner, type PhotoSource } from '../domain/photos';
 import { assertFeatureAllowed } from '../domain/planLimits';
 import { t } from '../i18n';
 import type { PhotoCapture } from '../services/photoCapture';
-import {
-  deletePendingPhotoOwner,
-  loadPendingPhotoOwner,
-  type PhotoOwner,
-  savePendingPhotoOwner,
-} from '../storage/pendingPhotoOwner';
 import type { CoreState } from './coreState';
 import { type ImportOptions, type ImportResult, storeImages } from './photoImport';
 
@@ -43,8 +37,12 @@ export function createPhotoState(
   { services, persistence, recordStore, toastStore }: CoreState,
   { photoCapture, getEntitlement }: PhotoDependencies,
 ): PhotoState {
-  const { keyValueStorage } = services;
   const importServices = { ...services, photoCapture };
+
+  /** Never rejects: a leftover owner is harmless, because the next picker overwrites it. */
+  function clearPendingOwner(): Promise<void> {
+    return persistence.savePendingPhotoOwner(null).catch(() => undefined);
+  }
 
   async function attachDraftPhotos(route: string, photos: readonly PhotoContent[]): Promise<void> {
     const draft = recordStore.getState().drafts.find((candidate) => candidate.route === route);
@@ -81,10 +79,8 @@ export function createPhotoState(
     async importPhotos(source, owner, options) {
       const { records } = recordStore.getState();
       assertFeatureAllowed('photos', { entitlement: getEntitlement(), records });
-      await savePendingPhotoOwner(keyValueStorage, owner);
-      const images = await photoCapture
-        .pickImages(source)
-        .finally(() => deletePendingPhotoOwner(keyValueStorage));
+      await persistence.savePendingPhotoOwner(owner);
+      const images = await photoCapture.pickImages(source).finally(clearPendingOwner);
       return images === 'denied' ? images : storeImages(importServices, images, { ...options, source });
     },
 
@@ -97,9 +93,8 @@ export function createPhotoState(
       persistence.commitChange((records) => buildDeletePhoto(records, citationId, photoId)),
 
     async recoverPendingPhoto() {
-      if (recordStore.getState().loadStatus !== 'ready') return;
-      const owner = await loadPendingPhotoOwner(keyValueStorage).catch(() => undefined);
-      if (owner === undefined) return;
+      const owner = recordStore.getState().pendingPhotoOwner;
+      if (owner === null) return;
       const { showToast } = toastStore.getState();
       try {
         const count = await attachPendingImages(owner);
@@ -107,7 +102,7 @@ export function createPhotoState(
       } catch {
         showToast({ kind: 'error', text: t('photos.recoveryFailed') });
       }
-      await deletePendingPhotoOwner(keyValueStorage);
+      await clearPendingOwner();
     },
   };
 }

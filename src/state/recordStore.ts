@@ -18,6 +18,7 @@ export const EMPTY_DATA: LoadedData = {
   settings: DEFAULT_SETTINGS,
   drafts: [],
   reminders: [],
+  pendingPhotoOwner: null,
   unreadableKeys: new Set(),
   wasRestored: false,
 };

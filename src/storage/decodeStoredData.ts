@@ -14,6 +14,7 @@ import {
   settingsSchema,
   siteSchema,
 } from '../domain/model';
+import { type PhotoOwner, photoOwnerSchema } from '../domain/photos';
 import type { Records } from '../domain/records';
 import { decodeValue } from './encoding';
 import {
@@ -21,6 +22,7 @@ import {
   CITATION_KEY_PREFIX,
   DRAFT_KEY_PREFIX,
   isRecordKey,
+  PENDING_PHOTO_OWNER_KEY,
   REMINDERS_KEY,
   SETTINGS_KEY,
   SITES_KEY,
@@ -31,6 +33,8 @@ export interface StoredData {
   settings: Settings;
   drafts: readonly Draft[];
   reminders: readonly Reminder[];
+  /** The owner of the images of an open picker, during which Android may end the app. */
+  pendingPhotoOwner: PhotoOwner | null;
   /** The record keys that failed to read or validate. */
   unreadableKeys: ReadonlySet<string>;
 }
@@ -69,6 +73,7 @@ export function decodeStoredData(values: ReadonlyMap<string, string | null>): St
     settings,
     drafts: decodePrefix(DRAFT_KEY_PREFIX, draftSchema),
     reminders: decodeKey(REMINDERS_KEY, z.array(reminderSchema)) ?? [],
+    pendingPhotoOwner: decodeKey(PENDING_PHOTO_OWNER_KEY, photoOwnerSchema) ?? null,
     unreadableKeys,
   };
 }

@@ -5,6 +5,7 @@ export const REVISION_KEY = 'revision';
 export const SITES_KEY = 'sites';
 export const SETTINGS_KEY = 'settings';
 export const REMINDERS_KEY = 'reminders';
+export const PENDING_PHOTO_OWNER_KEY = 'pendingPhotoOwner';
 
 export const CITATION_KEY_PREFIX = 'citation.';
 export const CASE_EVENT_KEY_PREFIX = 'event.';

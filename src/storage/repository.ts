@@ -7,6 +7,7 @@ import {
   settingsSchema,
   siteSchema,
 } from '../domain/model';
+import type { PhotoOwner } from '../domain/photos';
 import { detachCitations, removeDuplicateAbatements } from '../domain/recordRepair';
 import { applyOperations, type RecordOperation } from '../domain/records';
 import type { Files } from '../services/files';
@@ -21,6 +22,7 @@ import {
   getCaseEventKey,
   getCitationKey,
   getDraftKey,
+  PENDING_PHOTO_OWNER_KEY,
   REMINDERS_KEY,
   SETTINGS_KEY,
   SITES_KEY,
@@ -47,6 +49,8 @@ export interface Repository {
   saveSettings(settings: Settings): Promise<void>;
   saveDraft(draft: Draft): Promise<void>;
   saveReminders(reminders: readonly Reminder[]): Promise<void>;
+  /** Removes the key when `owner` is null. */
+  savePendingPhotoOwner(owner: PhotoOwner | null): Promise<void>;
   /** Deletes every key, unreadable ones included, and stores `settings`. */
   deleteAll(settings: Settings): Promise<void>;
 }
@@ -157,6 +161,13 @@ export function createRepository(storage: KeyValueStorage, files: Files): Reposi
     saveDraft: async (draft) => commitWrites([buildSetWrite(getDraftKey(draft.route), draft)]),
 
     saveReminders: async (reminders) => commitWrites([buildSetWrite(REMINDERS_KEY, reminders)]),
+
+    savePendingPhotoOwner: async (owner) =>
+      commitWrites([
+        owner === null
+          ? { type: 'remove', key: PENDING_PHOTO_OWNER_KEY }
+          : buildSetWrite(PENDING_PHOTO_OWNER_KEY, owner),
+      ]),
 
     async deleteAll(settings) {
       const keys = sortDependentsFirst(store.listKeys().filter((key) => key !== SETTINGS_KEY));

@@ -2,13 +2,12 @@ import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PhotoContent, PhotoSource } from '../../domain/photos';
+import type { PhotoContent, PhotoOwner, PhotoSource } from '../../domain/photos';
 import { ProRequiredError } from '../../domain/planLimits';
 import { useAppState } from '../../hooks/useAppState';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useProGate } from '../../hooks/useProGate';
 import type { ImportProgress, ImportResult } from '../../state/photoImport';
-import type { PhotoOwner } from '../../storage/pendingPhotoOwner';
 
 export interface PhotoImportTarget {
   owner: PhotoOwner;
