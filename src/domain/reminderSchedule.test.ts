@@ -221,6 +221,27 @@ describe('limit', () => {
     ]);
   });
 
+  test('keeps the early lead of a date that is due after the omitted reminders', () => {
+    const dueDates = Array.from({ length: 100 }, (_, index) => addCalendarDays('2025-07-02', index));
+    const abatementItem = buildCitationRecord(
+      { contestStatus: 'filed' },
+      dueDates.map((dueOn) => ({ dueOn, ...CERTIFIED })),
+    );
+    const contestItem = buildCitationRecord({
+      issuingAuthority: 'MN',
+      contestDeadlineOverride: '2025-09-05',
+    });
+
+    const schedule = buildSchedule(buildRecords([abatementItem, contestItem]), {
+      abatementLeadDays: [0],
+      contestLeadDays: [10],
+    });
+
+    expect(listFireDates(schedule.filter(({ targetType }) => targetType === 'contest'))).toEqual([
+      '2025-08-26',
+    ]);
+  });
+
   test('keeps a contest deadline ahead of the other reminders of its day', () => {
     const abatementItems = Array.from({ length: 70 }, (_, index) =>
       buildCitationRecord({ inspectionNo: String(index), contestStatus: 'filed' }, [{ dueOn: '2025-07-18' }]),

@@ -11,6 +11,7 @@ import {
   toLocalInstant,
   toLocalIsoDate,
 } from './isoDate';
+import { memoizeTranslation } from './memoize';
 import type { Reminder, Settings } from './model';
 import type { Records } from './records';
 import { formatReminderId, REMINDER_TARGET_TYPES, type ReminderKey } from './reminderId';
@@ -50,49 +51,63 @@ function getEarliestFireDate(now: Date): IsoDate {
   return now.getHours() < REMINDER_HOUR ? today : addCalendarDays(today, 1);
 }
 
-function groupDueDates(dueDates: readonly DueDate[]): DueDateGroup[] {
+function groupDueDates(dueDates: readonly DueDate[], getKey: (dueDate: DueDate) => string): DueDateGroup[] {
   const groupsByKey = new Map<string, DueDateGroup>();
   for (const dueDate of dueDates) {
-    const key = `${dueDate.kind}|${dueDate.date}|${getInspectionKey(dueDate.citation)}`;
+    const key = getKey(dueDate);
     const group = groupsByKey.get(key);
     if (group === undefined) groupsByKey.set(key, [dueDate]);
     else group.push(dueDate);
   }
-  const groups = [...groupsByKey.values()];
-  for (const group of groups) group.sort((left, right) => compareItems(left.citation, right.citation));
-  return groups;
+  return [...groupsByKey.values()];
+}
+
+function getLeadUnit({ kind, citation }: DueDate): DayUnit {
+  return kind === 'contest' ? getDeadlineUnit(citation) : 'calendar_days';
+}
+
+/** Due dates with an equal key have the same fire dates. */
+function getFireDatesKey(dueDate: DueDate): string {
+  return `${dueDate.kind}|${dueDate.date}|${getLeadUnit(dueDate)}`;
+}
+
+/** Due dates with an equal key share a notification. */
+function getNotificationKey({ kind, date, citation }: DueDate): string {
+  return `${kind}|${date}|${getInspectionKey(citation)}`;
 }
 
 /**
- * Returns the lead dates from `earliestFireOn` on, or `dueOn` itself when none remains. The result depends on no
- * history, so an upcoming date has a pending reminder however late it was entered or its leads were changed.
+ * Returns the lead dates from `earliestFireOn` on, or the due date itself when none remains. The result depends on
+ * no history, so an upcoming date has a pending reminder however late it was entered or its leads were changed.
  */
-function listFireDates(
-  dueOn: IsoDate,
-  leadDays: number[],
-  unit: DayUnit,
-  earliestFireOn: IsoDate,
-): IsoDate[] {
+function listFireDates(dueDate: DueDate, settings: ReminderSettings, earliestFireOn: IsoDate): IsoDate[] {
+  const leadDays = dueDate.kind === 'contest' ? settings.contestLeadDays : settings.abatementLeadDays;
+  const unit = getLeadUnit(dueDate);
   const fireDates = leadDays
-    .map((dayCount) => addCountedDays(dueOn, -dayCount, unit))
+    .map((dayCount) => addCountedDays(dueDate.date, -dayCount, unit))
     .filter((fireOn) => fireOn >= earliestFireOn);
-  return fireDates.length > 0 ? fireDates : [dueOn];
+  return fireDates.length > 0 ? fireDates : [dueDate.date];
 }
 
-/** Memoizes `listFireDates`, since thousands of due dates fall on a few hundred days. */
-function createFireDateLookup(
-  settings: ReminderSettings,
+/** Returns the due dates to remind of on each day from `earliestFireOn` on. */
+function indexByFireDate(
+  { records, settings }: ScheduleInput,
   earliestFireOn: IsoDate,
-): (dueDate: DueDate) => IsoDate[] {
-  const fireDatesByKey = new Map<string, IsoDate[]>();
-  return ({ kind, date, citation }) => {
-    const leadDays = kind === 'contest' ? settings.contestLeadDays : settings.abatementLeadDays;
-    const unit = kind === 'contest' ? getDeadlineUnit(citation) : 'calendar_days';
-    const key = `${kind}|${unit}|${date}`;
-    const fireDates = fireDatesByKey.get(key) ?? listFireDates(date, leadDays, unit, earliestFireOn);
-    fireDatesByKey.set(key, fireDates);
-    return fireDates;
-  };
+): Map<IsoDate, DueDate[]> {
+  const upcomingDueDates = listDueDates(records).filter(({ date }) => date >= earliestFireOn);
+  const dueDatesByFireOn = new Map<IsoDate, DueDate[]>();
+  for (const group of groupDueDates(upcomingDueDates, getFireDatesKey)) {
+    for (const fireOn of listFireDates(group[0], settings, earliestFireOn)) {
+      dueDatesByFireOn.set(fireOn, (dueDatesByFireOn.get(fireOn) ?? []).concat(group));
+    }
+  }
+  return dueDatesByFireOn;
+}
+
+function toOccurrence(group: DueDateGroup, fireOn: IsoDate): Occurrence {
+  group.sort((left, right) => compareItems(left.citation, right.citation));
+  const [{ kind, citation, targetId, date }] = group;
+  return { kind, citationId: citation.id, targetId, dueOn: date, fireOn, group };
 }
 
 /** Within one day contest deadlines come first, so that the limit excludes them last. */
@@ -104,19 +119,20 @@ function compareOccurrences(left: Occurrence, right: Occurrence): number {
   );
 }
 
-function listOccurrences({ records, settings, now, retainedKeys = [] }: ScheduleInput): Occurrence[] {
-  const earliestFireOn = getEarliestFireDate(now);
-  const getFireDates = createFireDateLookup(settings, earliestFireOn);
-  const occurrences: Occurrence[] = retainedKeys
+/** Returns the earliest occurrences in order. It skips the days after the one that exceeds `MAX_REMINDER_COUNT`. */
+function listOccurrences(input: ScheduleInput): Occurrence[] {
+  const earliestFireOn = getEarliestFireDate(input.now);
+  const dueDatesByFireOn = indexByFireDate(input, earliestFireOn);
+  const occurrences: Occurrence[] = [];
+  for (const fireOn of [...dueDatesByFireOn.keys()].sort()) {
+    if (occurrences.length > MAX_REMINDER_COUNT) break;
+    const groups = groupDueDates(dueDatesByFireOn.get(fireOn) ?? [], getNotificationKey);
+    occurrences.push(...groups.map((group) => toOccurrence(group, fireOn)));
+  }
+  const retainedOccurrences = (input.retainedKeys ?? [])
     .filter(({ fireOn }) => fireOn >= earliestFireOn)
     .map((key) => ({ ...key, group: null }));
-  for (const group of groupDueDates(listDueDates(records).filter(({ date }) => date >= earliestFireOn))) {
-    const [{ kind, citation, targetId, date }] = group;
-    for (const fireOn of getFireDates(group[0])) {
-      occurrences.push({ kind, citationId: citation.id, targetId, dueOn: date, fireOn, group });
-    }
-  }
-  return occurrences.sort(compareOccurrences);
+  return [...retainedOccurrences, ...occurrences].sort(compareOccurrences);
 }
 
 function buildReminder(occurrence: Occurrence, input: ScheduleInput, t: TFunction): ScheduledReminder {
@@ -148,8 +164,9 @@ function toOverflowReminder(reminder: ScheduledReminder, t: TFunction): Schedule
  * `MAX_REMINDER_COUNT`, the next one asks the user to open the app and the rest are omitted.
  */
 export function buildReminderSchedule(input: ScheduleInput, t: TFunction): ScheduledReminder[] {
+  const memoizedT = memoizeTranslation(t);
   return listOccurrences(input)
     .slice(0, MAX_REMINDER_COUNT + 1)
-    .map((occurrence) => buildReminder(occurrence, input, t))
+    .map((occurrence) => buildReminder(occurrence, input, memoizedT))
     .map((reminder, index) => (index < MAX_REMINDER_COUNT ? reminder : toOverflowReminder(reminder, t)));
 }

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { formatCountdown, getCountdown, isDeadlineEstimated } from './countdown';
+import { formatCountdown, formatDayCount, getCountdown, isDeadlineEstimated } from './countdown';
 import { formatWeekdayDate } from './dateFormat';
 import type { DueDate } from './dueDates';
 import { countCalendarDays, type IsoDate } from './isoDate';
@@ -29,7 +29,7 @@ function formatTimeRemaining({ kind, date, citation }: DueDate, fireOn: IsoDate,
   if (kind === 'informal_conference' || kind === 'hearing') {
     return count === 0 ? t('reminders.notification.today') : t('reminders.notification.inDays', { count });
   }
-  return count === 0 ? t('countdown.due_today') : t('countdown.daysLeft', { count });
+  return formatDayCount(count, t);
 }
 
 /** A case event can cover several items, so its reminder names none. */
