@@ -157,6 +157,36 @@ describe('tapping a reminder', () => {
     expect(app.getPathname()).toBe(expectedPath);
   });
 
+  describe('while another abatement is being edited', () => {
+    const editedItem = buildCitationRecord({ contestStatus: 'filed' }, [
+      { action: 'Replace ladder', dueOn: null },
+      { action: 'Install anchors' },
+    ]);
+
+    async function tapReminderOverEditor() {
+      const url = `/correction/${editedItem.abatements[0]!.id}`;
+      const app = await renderApp({ url, records: buildRecords([editedItem]) });
+      await waitForReconcile();
+      await typeText('Corrective action', 'Replace both ladders');
+      const { notifications } = app.services;
+      await runInAct(() => notifications.tap(notifications.listPending()[0]!.id));
+    }
+
+    test('shows the abatement of the reminder', async () => {
+      await tapReminderOverEditor();
+
+      expect(screen.getByDisplayValue('Install anchors')).toBeOnTheScreen();
+    });
+
+    test('keeps the typed text below it', async () => {
+      await tapReminderOverEditor();
+
+      await press('Close');
+
+      expect(screen.getByDisplayValue('Replace both ladders')).toBeOnTheScreen();
+    });
+  });
+
   test('opens the citation from a cold start', async () => {
     const app = await renderApp({
       records,
