@@ -59,17 +59,16 @@ const FAKE_SETTINGS: Record<string, Record<string, FakeSetting>> = {
 const PARAMETER_NAMES = ['scenario', 'today', 'lock', 'fontScale', ...Object.keys(FAKE_SETTINGS)];
 
 /**
- * Moves the preview parameters from the address into the tab's session, so that they survive navigation and
- * reloads. New parameters in the address start a new session.
+ * Keeps the preview parameters of the address in the tab's session, so that they survive navigation and
+ * reloads. Other parameters in the address start a new session.
  */
-export function takePreviewParameters(): URLSearchParams {
+export function loadPreviewParameters(): URLSearchParams {
   const url = new URL(window.location.href);
   const entries = [...url.searchParams].filter(([name]) => PARAMETER_NAMES.includes(name));
-  if (entries.length > 0) {
+  const text = new URLSearchParams(entries).toString();
+  if (text !== '' && text !== sessionStorage.getItem(SESSION_KEY)) {
     sessionStorage.clear();
-    sessionStorage.setItem(SESSION_KEY, new URLSearchParams(entries).toString());
-    PARAMETER_NAMES.forEach((name) => url.searchParams.delete(name));
-    window.history.replaceState(null, '', url);
+    sessionStorage.setItem(SESSION_KEY, text);
   }
   return new URLSearchParams(sessionStorage.getItem(SESSION_KEY) ?? '');
 }

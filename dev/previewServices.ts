@@ -7,7 +7,7 @@ import { createFakeCoreServices, type FakeCoreServices } from './coreServices.fa
 import { createFakeServices, type FakeServices } from './fakeServices';
 import { createFakeFiles } from './files.fake';
 import { createFakeKeyValueStorage } from './keyValueStorage.fake';
-import { applyFakeSettings, takePreviewParameters } from './previewParameters';
+import { applyFakeSettings, loadPreviewParameters } from './previewParameters';
 import { createSamplePhotoUri } from './samplePhotos';
 import { buildScenario, isLargeScenario } from './scenarios';
 import { seedStorage } from './seedStorage';
@@ -57,7 +57,7 @@ function reportFontScale(fontScale: number): void {
 
 /** Returns the fakes of the browser preview, in the state that the URL parameters ask for. */
 export function createPreviewServices(): FakeServices {
-  const parameters = takePreviewParameters();
+  const parameters = loadPreviewParameters();
   const core = createPreviewCoreServices(parameters);
   const isStorageEmpty = [...core.keyValueStorage.values.keys()].length === 0;
   if (isStorageEmpty && parameters.toString() !== '') seedScenario(core, parameters);

@@ -15,7 +15,7 @@ import { usePalette } from '../theme/palette';
 import { spacing, type Tone } from '../theme/tokens';
 import { type AbatementSummary, formatSpokenSummary, summarizeAbatement } from './abatementSummary';
 import { AppText } from './AppText';
-import { IconTile } from './IconTile';
+import { RowIcon } from './IconTile';
 import { Tag } from './Tag';
 import { Touchable } from './Touchable';
 
@@ -39,7 +39,7 @@ export function AbatementRowContent({ summary }: { summary: AbatementSummary }):
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <IconTile {...GROUP_TILES[group]} />
+      <RowIcon {...GROUP_TILES[group]} />
       <View style={styles.body}>
         <View style={styles.columns}>
           <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useCallback, useLayoutEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Chip } from 'react-native-paper';
 
@@ -18,6 +18,36 @@ interface ChoiceChipsProps<Value> {
   isScrollable?: boolean;
 }
 
+interface ChoiceChipProps extends Choice<unknown> {
+  isSelected: boolean;
+  onPress: (value: unknown) => void;
+}
+
+/** Memoized, so that a tap in a row of twenty renders two chips. */
+const ChoiceChip = memo(function ChoiceChip({
+  value,
+  label,
+  isSelected,
+  onPress,
+}: ChoiceChipProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Chip
+      mode="outlined"
+      selected={isSelected}
+      showSelectedCheck={false}
+      accessibilityLabel={label}
+      // Paper truncates a chip to one line, and the longest label fits a width of 320 up to this scale.
+      maxFontSizeMultiplier={1.3}
+      onPress={() => onPress(value)}
+      style={[styles.chip, isSelected && styles.selectedChip]}
+      textStyle={[styles.label, isSelected && styles.selectedLabel]}
+    >
+      {label}
+    </Chip>
+  );
+});
+
 export function ChoiceChips<Value>({
   choices,
   selectedValues,
@@ -25,24 +55,20 @@ export function ChoiceChips<Value>({
   isScrollable,
 }: ChoiceChipsProps<Value>): ReactElement {
   const styles = useStyles();
-  const chips = choices.map(({ value, label }) => {
-    const isSelected = selectedValues.includes(value);
-    return (
-      <Chip
-        key={String(value)}
-        mode="outlined"
-        selected={isSelected}
-        showSelectedCheck={false}
-        accessibilityLabel={label}
-        maxFontSizeMultiplier={1.6}
-        onPress={() => onPress(value)}
-        style={[styles.chip, isSelected && styles.selectedChip]}
-        textStyle={[styles.label, isSelected && styles.selectedLabel]}
-      >
-        {label}
-      </Chip>
-    );
+  const latestOnPress = useRef(onPress);
+  useLayoutEffect(() => {
+    latestOnPress.current = onPress;
   });
+  const pressValue = useCallback((value: unknown) => latestOnPress.current(value as Value), []);
+  const chips = choices.map(({ value, label }) => (
+    <ChoiceChip
+      key={String(value)}
+      value={value}
+      label={label}
+      isSelected={selectedValues.includes(value)}
+      onPress={pressValue}
+    />
+  ));
   if (!isScrollable) return <View style={styles.wrapped}>{chips}</View>;
   return (
     <ScrollView

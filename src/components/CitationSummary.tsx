@@ -65,7 +65,7 @@ export function buildCitationSummary(input: SummaryInput, t: TFunction): Citatio
   const heading = findStandardArticle(section)?.title;
   const location = joinDetails([siteName, formatItemNumbers(citation, t)]);
   const tags = [getClassificationTag(citation.classification, t), ...listStatusTags(input, t)];
-  const label = [section, heading, location, penalty, ...tags.map((tag) => tag.label)]
+  const label = [section, penalty, heading, location, ...tags.map((tag) => tag.label)]
     .filter(Boolean)
     .join(', ');
   return { section, penalty, heading, location, tags, label };

@@ -13,6 +13,7 @@ import { navy, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { CountdownRing } from './CountdownRing';
 import { NavyPanel } from './NavyPanel';
+import { Touchable } from './Touchable';
 
 export interface CountdownCardContent {
   caption: string;
@@ -24,6 +25,9 @@ export interface CountdownCardContent {
   /** Replaces the number in the ring. */
   icon?: LucideIcon;
 }
+
+/** Extends the text's touch target over the ring and the padding. */
+const HIT_SLOP = { top: spacing.xxxl, bottom: spacing.xxxl, left: spacing.xl, right: 128 };
 
 export function buildContestCardContent(
   citation: Citation,
@@ -45,31 +49,50 @@ export function buildContestCardContent(
   };
 }
 
-export function CountdownCard(content: CountdownCardContent): ReactElement {
+export function CountdownCard({
+  onPress,
+  ...content
+}: CountdownCardContent & { onPress?: () => void }): ReactElement {
   const { caption, title, lines, segmentCount, litCount, urgency, icon: Icon } = content;
   const styles = useStyles();
   const color = navy.ring[urgency];
   const centerColor = urgency === 'critical' && litCount === 0 ? color : navy.text;
+  const text = (
+    <>
+      <AppText variant="sectionTitle" color={navy.textSecondary} maxFontSizeMultiplier={1.4}>
+        {caption}
+      </AppText>
+      <AppText variant="display" color={navy.text} maxFontSizeMultiplier={1.4}>
+        {title}
+      </AppText>
+      {lines.map((line, index) => (
+        <AppText
+          key={line}
+          variant={index === 0 ? 'body' : 'secondary'}
+          color={navy.textSecondary}
+          maxFontSizeMultiplier={1.6}
+        >
+          {line}
+        </AppText>
+      ))}
+    </>
+  );
   return (
     <NavyPanel style={styles.card}>
-      <View style={styles.text}>
-        <AppText variant="sectionTitle" color={navy.textSecondary} maxFontSizeMultiplier={1.4}>
-          {caption}
-        </AppText>
-        <AppText variant="display" color={navy.text} maxFontSizeMultiplier={1.4}>
-          {title}
-        </AppText>
-        {lines.map((line, index) => (
-          <AppText
-            key={line}
-            variant={index === 0 ? 'body' : 'secondary'}
-            color={navy.textSecondary}
-            maxFontSizeMultiplier={1.6}
-          >
-            {line}
-          </AppText>
-        ))}
-      </View>
+      {onPress ? (
+        <Touchable
+          label={[caption, title, ...lines].join(', ')}
+          onPress={onPress}
+          hitSlop={HIT_SLOP}
+          style={styles.text}
+        >
+          {text}
+        </Touchable>
+      ) : (
+        <View accessible style={styles.text}>
+          {text}
+        </View>
+      )}
       <CountdownRing segmentCount={segmentCount} litCount={litCount} color={color}>
         {Icon ? (
           <Icon size={30} color={color} />

@@ -62,5 +62,5 @@ export function CountdownRing(props: CountdownRingProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  ring: { alignItems: 'center', justifyContent: 'center' },
+  ring: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
 });

@@ -3,7 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import FileText from 'lucide-react-native/icons/file-text';
 import Settings from 'lucide-react-native/icons/settings';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -22,6 +22,8 @@ const TABS = [
 ] as const;
 
 const MAX_BADGE_COUNT = 99;
+/** Mounting is most of the cost of opening a tab, so the tabs are mounted one by one after the launch. */
+const PRELOAD_INTERVAL_MS = 600;
 
 export function MainTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
@@ -33,6 +35,13 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps): Re
     () => countOverdueAbatements([...citationRecords.values()], today),
     [citationRecords, today],
   );
+
+  useEffect(() => {
+    const timers = TABS.slice(1).map(({ routeName }, index) =>
+      setTimeout(() => navigation.preload(routeName), (index + 1) * PRELOAD_INTERVAL_MS),
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [navigation]);
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
@@ -52,16 +61,6 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps): Re
           >
             <View style={[styles.icon, isSelected && styles.selectedIcon]}>
               <Icon size={22} color={color} />
-              {count > 0 && (
-                <AppText
-                  variant="chip"
-                  color={badgeColors.foreground}
-                  maxFontSizeMultiplier={1}
-                  style={styles.badge}
-                >
-                  {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
-                </AppText>
-              )}
             </View>
             <AppText
               variant="chip"
@@ -71,6 +70,16 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps): Re
             >
               {label}
             </AppText>
+            {count > 0 && (
+              <AppText
+                variant="chip"
+                color={badgeColors.foreground}
+                maxFontSizeMultiplier={1}
+                style={styles.badge}
+              >
+                {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
+              </AppText>
+            )}
           </Touchable>
         );
       })}
@@ -93,7 +102,8 @@ const useStyles = createStyleHook((palette) => ({
   badge: {
     position: 'absolute',
     top: -3,
-    left: 30,
+    left: '50%',
+    marginLeft: spacing.xs,
     minWidth: 18,
     paddingHorizontal: spacing.xs,
     lineHeight: 18,

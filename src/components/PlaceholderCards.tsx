@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { createStyleHook } from '../theme/palette';
 import { radius, spacing } from '../theme/tokens';
+import { useContentPadding } from './Screen';
 import { SurfaceCard } from './SurfaceCard';
 
 /** Grey cards that hold the layout while content loads. */
@@ -18,6 +19,15 @@ export function PlaceholderCards({ cardCount }: { cardCount: number }): ReactEle
           <View style={styles.line} />
         </SurfaceCard>
       ))}
+    </View>
+  );
+}
+
+/** The placeholder of a list that fills a screen. */
+export function PlaceholderList(): ReactElement {
+  return (
+    <View style={useContentPadding(true)}>
+      <PlaceholderCards cardCount={3} />
     </View>
   );
 }

@@ -7,7 +7,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Editor } from '../../hooks/useEditor';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../Button';
+import { Deferred } from '../Deferred';
 import { Notice } from '../Notice';
+import { PlaceholderCards } from '../PlaceholderCards';
 import { Screen, useContentPadding } from '../Screen';
 import { StackTitleBar } from '../TitleBar';
 import { FieldScrollerContext } from './FieldFrame';
@@ -55,7 +57,9 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
               {t('common.draft.restored')}
             </Notice>
           )}
-          <FieldScrollerContext value={editor.scroller}>{children}</FieldScrollerContext>
+          <FieldScrollerContext value={editor.scroller}>
+            <Deferred fallback={<PlaceholderCards cardCount={2} />}>{children}</Deferred>
+          </FieldScrollerContext>
         </View>
       </ScrollView>
     </Screen>

@@ -1,8 +1,10 @@
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { Deferred } from '../../components/Deferred';
 import { ListRow } from '../../components/ListRow';
+import { PlaceholderList } from '../../components/PlaceholderCards';
 import { Screen, useContentPadding } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SectionTitle } from '../../components/Section';
@@ -41,7 +43,7 @@ function CategoryRows(): ReactElement {
   );
 }
 
-export function ReferenceScreen(): ReactElement {
+export const ReferenceScreen = memo(function ReferenceScreen(): ReactElement {
   const { t } = useTranslation();
   const padding = useContentPadding(true);
   const listRef = useRef<FlatList<ReferenceArticle>>(null);
@@ -73,38 +75,40 @@ export function ReferenceScreen(): ReactElement {
           onChangeText={changeQuery}
         />
       </View>
-      <FlatList
-        ref={listRef}
-        data={visibleResults}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={padding}
-        renderItem={({ item, index }) => (
-          <GroupedCell isFirst={index === 0} isLast={index === visibleResults.length - 1}>
-            <ArticleRow article={item} />
-          </GroupedCell>
-        )}
-        ListHeaderComponent={
-          count > 0 ? <SectionTitle title={t('reference.search.resultCount', { count })} /> : null
-        }
-        ListEmptyComponent={hasQuery ? <NoResults query={query} /> : <CategoryRows />}
-        ListFooterComponent={
-          <>
-            <View style={styles.showAll}>
-              {visibleResults.length < count && (
-                <TextLink
-                  label={t('reference.search.showAll', { count })}
-                  onPress={() => setIsExpanded(true)}
-                />
-              )}
-            </View>
-            <FreeAlternatives />
-          </>
-        }
-      />
+      <Deferred fallback={<PlaceholderList />}>
+        <FlatList
+          ref={listRef}
+          data={visibleResults}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={padding}
+          renderItem={({ item, index }) => (
+            <GroupedCell isFirst={index === 0} isLast={index === visibleResults.length - 1}>
+              <ArticleRow article={item} />
+            </GroupedCell>
+          )}
+          ListHeaderComponent={
+            count > 0 ? <SectionTitle title={t('reference.search.resultCount', { count })} /> : null
+          }
+          ListEmptyComponent={hasQuery ? <NoResults query={query} /> : <CategoryRows />}
+          ListFooterComponent={
+            <>
+              <View style={styles.showAll}>
+                {visibleResults.length < count && (
+                  <TextLink
+                    label={t('reference.search.showAll', { count })}
+                    onPress={() => setIsExpanded(true)}
+                  />
+                )}
+              </View>
+              <FreeAlternatives />
+            </>
+          }
+        />
+      </Deferred>
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },

@@ -1,16 +1,18 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { Deferred } from '../../../components/Deferred';
+import { PlaceholderList } from '../../../components/PlaceholderCards';
 import { RoundButton } from '../../../components/RoundButton';
 import { Screen, useContentPadding } from '../../../components/Screen';
 import { SectionTitle } from '../../../components/Section';
 import { TabTitleBar } from '../../../components/TitleBar';
 import { groupAbatements } from '../../../domain/abatementGroups';
-import { getSite } from '../../../domain/records';
+import { getSite, type Records } from '../../../domain/records';
 import { useRecords, useToday } from '../../../hooks/useAppState';
 import { spacing } from '../../../theme/tokens';
 import { NoAbatementsPanel } from '../NoAbatementsPanel';
@@ -19,9 +21,8 @@ import { buildListItems, getListItemKey, type ListItem } from './listItems';
 import { ProgressCard } from './ProgressCard';
 import { useMarkDone } from './useMarkDone';
 
-export function AbatementListScreen(): ReactElement {
+function AbatementList({ records }: { records: Records }): ReactElement {
   const { t } = useTranslation();
-  const records = useRecords();
   const today = useToday();
   const padding = useContentPadding(true);
   const markDone = useMarkDone();
@@ -51,6 +52,32 @@ export function AbatementListScreen(): ReactElement {
     );
   }
 
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={getListItemKey}
+      renderItem={renderItem}
+      initialNumToRender={9}
+      maxToRenderPerBatch={6}
+      windowSize={7}
+      contentContainerStyle={padding}
+      ListHeaderComponent={hasAbatements ? <ProgressCard groups={groups} /> : null}
+      ListEmptyComponent={<NoAbatementsPanel hasCitations={records.citationRecords.size > 0} />}
+      ListFooterComponent={
+        hasPendingAbatements ? (
+          <AppText variant="secondary" style={styles.hint}>
+            {t('abatement.swipeHint')}
+          </AppText>
+        ) : null
+      }
+    />
+  );
+}
+
+export const AbatementListScreen = memo(function AbatementListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const records = useRecords();
+  const hasAbatements = [...records.citationRecords.values()].some(({ abatements }) => abatements.length > 0);
   const addButton = hasAbatements && (
     <RoundButton
       variant="primary"
@@ -62,27 +89,12 @@ export function AbatementListScreen(): ReactElement {
 
   return (
     <Screen titleBar={<TabTitleBar title={t('common.tabs.abatement')} actions={addButton} />}>
-      <FlatList
-        data={items}
-        keyExtractor={getListItemKey}
-        renderItem={renderItem}
-        initialNumToRender={9}
-        maxToRenderPerBatch={6}
-        windowSize={7}
-        contentContainerStyle={padding}
-        ListHeaderComponent={hasAbatements ? <ProgressCard groups={groups} /> : null}
-        ListEmptyComponent={<NoAbatementsPanel hasCitations={records.citationRecords.size > 0} />}
-        ListFooterComponent={
-          hasPendingAbatements ? (
-            <AppText variant="secondary" style={styles.hint}>
-              {t('abatement.swipeHint')}
-            </AppText>
-          ) : null
-        }
-      />
+      <Deferred fallback={<PlaceholderList />}>
+        <AbatementList records={records} />
+      </Deferred>
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   groupTitle: { paddingTop: spacing.md },

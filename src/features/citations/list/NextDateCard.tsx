@@ -10,7 +10,6 @@ import {
   CountdownCard,
   type CountdownCardContent,
 } from '../../../components/CountdownCard';
-import { Touchable } from '../../../components/Touchable';
 import { formatDayCount, getUrgency } from '../../../domain/countdown';
 import { formatWeekdayDate } from '../../../domain/dateFormat';
 import {
@@ -65,13 +64,10 @@ export function NextDateCard({ records, today }: { records: Records; today: IsoD
       />
     );
   }
-  const content = buildContent(dueDate, today, t);
   return (
-    <Touchable
-      label={[content.caption, content.title, ...content.lines].join(', ')}
+    <CountdownCard
+      {...buildContent(dueDate, today, t)}
       onPress={() => router.navigate(getDueDateRoute(dueDate))}
-    >
-      <CountdownCard {...content} />
-    </Touchable>
+    />
   );
 }
