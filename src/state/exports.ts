@@ -35,8 +35,6 @@ export interface ExportProgress {
 /** `createPreview` and `sharePdf` reject with `ProRequiredError` on the free tier and `ExportTimeoutError` on a timeout. */
 export interface ExportState {
   progressStore: StoreApi<ExportProgress>;
-  /** The address of a state's appeals board or court, by state code. It lasts until the app ends. */
-  forumAddressStore: StoreApi<Partial<Record<string, string>>>;
   /** Deletes the files that the previous launch left for the apps that they were shared with. */
   start(): () => void;
   /** Writes the pages of `content` to a new file. Resolves to null when a later call supersedes this one. */
@@ -126,7 +124,6 @@ export function createExportState(core: CoreState, dependencies: ExportDependenc
 
   return {
     progressStore,
-    forumAddressStore: createStore(() => ({})),
 
     start() {
       enqueue(() => files.deleteArea('exports')).catch(() => undefined);

@@ -1,21 +1,38 @@
+import type { RecipientAddressField } from '../documents/letters/recipient';
+import type { LetterDetails } from '../domain/forms/letterDetailsForm';
 import { employerProfileSchema, type EmployerProfile } from '../domain/model';
 import { getSite, upsertById } from '../domain/records';
 import type { Persistence } from './persistence';
 
+interface LetterDetailsTarget {
+  siteId: string;
+  addressField: RecipientAddressField;
+  draftRoute: string;
+}
+
 /** Stores the profile fields of `values` and ignores any others. */
-export function saveEmployerProfile(persistence: Persistence, values: EmployerProfile): Promise<void> {
+function updateProfile(persistence: Persistence, values: EmployerProfile): Promise<void> {
   return persistence.updateSettings(() => ({ employerProfile: employerProfileSchema.parse(values) }));
 }
 
-export function saveAreaOfficeAddress(
+export async function saveEmployerProfile(
   persistence: Persistence,
-  siteId: string,
-  areaOfficeAddress: string,
+  values: EmployerProfile,
+  draftRoute: string,
 ): Promise<void> {
-  return persistence.commitChange((records) => [
-    {
-      type: 'putSites',
-      sites: upsertById(records.sites, { ...getSite(records, siteId), areaOfficeAddress }),
-    },
-  ]);
+  await updateProfile(persistence, values);
+  await persistence.deleteDraft(draftRoute);
+}
+
+/** The draft is deleted with the last write, so an interruption loses neither the profile nor the address. */
+export async function saveLetterDetails(
+  persistence: Persistence,
+  values: LetterDetails,
+  { siteId, addressField, draftRoute }: LetterDetailsTarget,
+): Promise<void> {
+  await updateProfile(persistence, values);
+  await persistence.commitChange((records) => {
+    const site = { ...getSite(records, siteId), [addressField]: values.recipientAddress };
+    return [{ type: 'putSites', sites: upsertById(records.sites, site) }];
+  }, draftRoute);
 }

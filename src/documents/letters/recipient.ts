@@ -13,7 +13,10 @@ export function getRecipient(type: LetterType, issuingAuthority: string, t: TFun
   return type === 'contest' ? plan.contestRecipient : plan.agency;
 }
 
-/** When false, the site's `areaOfficeAddress` would misdirect the letter and must not be used. */
-export function isSentToAreaOffice(type: LetterType, issuingAuthority: string): boolean {
-  return type !== 'contest' || !SEPARATE_FORUM_STATE_CODES.includes(issuingAuthority);
+export type RecipientAddressField = 'areaOfficeAddress' | 'forumAddress';
+
+/** Returns the field of the site that holds the postal address of the recipient that `getRecipient` names. */
+export function getRecipientAddressField(type: LetterType, issuingAuthority: string): RecipientAddressField {
+  const isSentToForum = type === 'contest' && SEPARATE_FORUM_STATE_CODES.includes(issuingAuthority);
+  return isSentToForum ? 'forumAddress' : 'areaOfficeAddress';
 }

@@ -14,26 +14,32 @@ export interface ExportSubject {
   group: InspectionGroup;
 }
 
-interface ExportRouteProps {
-  feature: DocumentContent['kind'];
-  /** The screen's path, without its query. */
-  path: string;
+interface SubjectRouteProps {
   component: (subject: ExportSubject) => ReactElement;
 }
 
-/** Shows `component` for the route's `citationId`, or the Paywall on the free tier. */
-export function ExportRoute({ feature, path, component: Component }: ExportRouteProps): ReactElement {
-  const parameters = useLocalSearchParams<Record<string, string>>();
+interface ExportRouteProps extends SubjectRouteProps {
+  feature: DocumentContent['kind'];
+  /** The screen's path, without its query. */
+  path: string;
+}
+
+/** Shows `component` for the route's `citationId`. */
+export function SubjectRoute({ component: Component }: SubjectRouteProps): ReactElement {
+  const { citationId = '' } = useLocalSearchParams<{ citationId?: string }>();
   const records = useRecords();
-  const citation = records.citationRecords.get(parameters.citationId ?? '')?.citation;
+  const citation = records.citationRecords.get(citationId)?.citation;
   const group = useMemo(() => citation && getInspectionGroup(records, citation), [records, citation]);
+  if (citation === undefined || group === undefined) return <NotFoundScreen subject="record" />;
+  return <Component key={citation.id} citation={citation} group={group} />;
+}
+
+/** A `SubjectRoute` that shows the Paywall on the free tier. */
+export function ExportRoute({ feature, path, component }: ExportRouteProps): ReactElement {
+  const parameters = useLocalSearchParams<Record<string, string>>();
   return (
     <ProGuard feature={feature} route={`${path}?${new URLSearchParams(parameters).toString()}`}>
-      {citation && group ? (
-        <Component key={citation.id} citation={citation} group={group} />
-      ) : (
-        <NotFoundScreen subject="record" />
-      )}
+      <SubjectRoute component={component} />
     </ProGuard>
   );
 }

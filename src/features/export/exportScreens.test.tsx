@@ -302,6 +302,47 @@ describe('letter details', () => {
     expect(app.getRecords().sites[0]?.areaOfficeAddress).toBe('1 District St');
   });
 
+  test("remembers the address of a state's appeals board after a relaunch", async () => {
+    const item = buildCitationRecord({ issuingAuthority: 'CA' });
+    const app = await openExport('details', { items: [item] });
+    await typeText('Address for the notice', '2 Board St');
+    await press('Save');
+
+    await app.relaunch(`/export/letter?citationId=${item.citation.id}`);
+
+    expect(readPreview()).toContain('Appeals Board 2 Board St');
+  });
+
+  describe.each([
+    ['letter details', `/export/details?citationId=${fallItem.citation.id}`],
+    ['business details', '/settings/profile'],
+  ])('a draft of the %s', (name, url) => {
+    async function typeDraft() {
+      const app = await renderApp({ url, records: buildRecords([fallItem]) });
+      await typeText('Business name', 'Harbor Roofing LLC');
+      await advanceTime(1000);
+      return app;
+    }
+
+    test('is restored after a relaunch, also on the free tier', async () => {
+      const app = await typeDraft();
+
+      await app.relaunch();
+      await press('Continue');
+
+      expect(screen.getByLabelText('Business name')).toHaveDisplayValue('Harbor Roofing LLC');
+    });
+
+    test('is deleted by Save', async () => {
+      const app = await typeDraft();
+
+      await press('Save');
+      await app.relaunch();
+
+      expect(screen.queryByText(`You have ${name} that aren't saved yet.`)).toBeNull();
+    });
+  });
+
   test('saves the profile from Settings on the free tier', async () => {
     const { appState } = await renderApp({ url: '/settings/profile' });
 

@@ -102,7 +102,7 @@ export const exportPreview = {
     areaOfficeHint: 'It is at the top of your citation. Saved for this site.',
     forumAddress: 'Address for the notice',
     forumHint:
-      'It goes to the {{recipient}}, not to the office that issued the citation. Kept until you quit the app.',
+      'It goes to the {{recipient}}, not to the office that issued the citation. Saved for this site.',
     missingNumbers: 'Missing from the citation',
     missingNumber: {
       inspectionNo: 'Inspection number',

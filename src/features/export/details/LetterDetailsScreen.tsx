@@ -6,39 +6,38 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { FormSection } from '../../../components/form/FormSection';
 import { TextField } from '../../../components/form/TextField';
 import { parseLetterType } from '../../../documents/letters/letterInput';
-import { getRecipient, isSentToAreaOffice } from '../../../documents/letters/recipient';
-import { createLetterDetailsSchema, type LetterDetails } from '../../../domain/forms/letterDetailsForm';
+import { getRecipient, getRecipientAddressField } from '../../../documents/letters/recipient';
+import { createLetterDetailsSchema } from '../../../domain/forms/letterDetailsForm';
 import { MAX_LENGTHS } from '../../../domain/model';
 import { goBack } from '../../../hooks/navigation';
 import { useAppState, useSettings } from '../../../hooks/useAppState';
 import { useEditor } from '../../../hooks/useEditor';
-import { saveAreaOfficeAddress, saveEmployerProfile } from '../../../state/letterDetails';
-import { ExportRoute, type ExportSubject } from '../ExportRoute';
-import { useRecipientAddress } from '../letter/useRecipientAddress';
+import { saveLetterDetails } from '../../../state/letterDetails';
+import { type ExportSubject, SubjectRoute } from '../ExportRoute';
+import { getLetterDetailsRoute } from './detailsRoute';
 import { MissingNumbers } from './MissingNumbers';
 import { ProfileFields } from './ProfileFields';
 
 function LetterDetailsEditor({ citation, group }: ExportSubject): ReactElement {
   const { t } = useTranslation();
-  const { persistence, exports: exportState } = useAppState();
+  const { persistence } = useAppState();
   const { employerProfile } = useSettings();
   const type = parseLetterType(useLocalSearchParams<{ type?: string }>().type);
   const { issuingAuthority } = citation;
-  const isAreaOffice = isSentToAreaOffice(type, issuingAuthority);
-  const recipientAddress = useRecipientAddress(type, { citation, group });
+  const addressField = getRecipientAddressField(type, issuingAuthority);
+  const draftRoute = getLetterDetailsRoute(citation.id, type);
   const editor = useEditor({
     schema: createLetterDetailsSchema(t),
-    initialValues: { ...employerProfile, recipientAddress },
+    initialValues: { ...employerProfile, recipientAddress: group.site[addressField] },
+    draft: { route: draftRoute, kind: 'letter_details', citationId: citation.id },
   });
 
-  async function writeDetails(values: LetterDetails): Promise<void> {
-    await saveEmployerProfile(persistence, values);
-    if (isAreaOffice) await saveAreaOfficeAddress(persistence, group.site.id, values.recipientAddress);
-    else exportState.forumAddressStore.setState({ [issuingAuthority]: values.recipientAddress });
-  }
-
   function saveDetails(): void {
-    editor.submit((values) => ({ write: () => writeDetails(values), exit: goBack }));
+    editor.submit((values) => ({
+      write: () =>
+        saveLetterDetails(persistence, values, { siteId: group.site.id, addressField, draftRoute }),
+      exit: goBack,
+    }));
   }
 
   const forumHint = t('exportPreview.details.forumHint', {
@@ -50,10 +49,8 @@ function LetterDetailsEditor({ citation, group }: ExportSubject): ReactElement {
         <TextField
           control={editor.form.control}
           name="recipientAddress"
-          label={t(
-            isAreaOffice ? 'exportPreview.details.areaOfficeAddress' : 'exportPreview.details.forumAddress',
-          )}
-          hint={isAreaOffice ? t('exportPreview.details.areaOfficeHint') : forumHint}
+          label={t(`exportPreview.details.${addressField}`)}
+          hint={addressField === 'forumAddress' ? forumHint : t('exportPreview.details.areaOfficeHint')}
           maxLength={MAX_LENGTHS.address}
           autoCapitalize="words"
           multiline
@@ -65,6 +62,7 @@ function LetterDetailsEditor({ citation, group }: ExportSubject): ReactElement {
   );
 }
 
+/** It exports nothing, so it is not gated: a draft can still be saved or discarded after Pro lapses. */
 export function LetterDetailsScreen(): ReactElement {
-  return <ExportRoute feature="letter" path="/export/details" component={LetterDetailsEditor} />;
+  return <SubjectRoute component={LetterDetailsEditor} />;
 }

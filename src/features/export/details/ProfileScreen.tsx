@@ -10,6 +10,8 @@ import { useEditor } from '../../../hooks/useEditor';
 import { saveEmployerProfile } from '../../../state/letterDetails';
 import { ProfileFields } from './ProfileFields';
 
+const PROFILE_ROUTE = '/settings/profile';
+
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const { persistence } = useAppState();
@@ -17,10 +19,14 @@ export function ProfileScreen(): ReactElement {
   const editor = useEditor({
     schema: createLetterDetailsSchema(t),
     initialValues: { ...employerProfile, recipientAddress: '' },
+    draft: { route: PROFILE_ROUTE, kind: 'profile', citationId: null },
   });
 
   function saveProfile(): void {
-    editor.submit((values) => ({ write: () => saveEmployerProfile(persistence, values), exit: goBack }));
+    editor.submit((values) => ({
+      write: () => saveEmployerProfile(persistence, values, PROFILE_ROUTE),
+      exit: goBack,
+    }));
   }
 
   return (

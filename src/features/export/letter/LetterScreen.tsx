@@ -13,6 +13,7 @@ import { SwitchRow } from '../../../components/SwitchRow';
 import { countFillInMarkers } from '../../../documents/content';
 import { buildLetter } from '../../../documents/letters/buildLetter';
 import { type LetterType, parseLetterType } from '../../../documents/letters/letterInput';
+import { getRecipientAddressField } from '../../../documents/letters/recipient';
 import {
   DEFAULT_SELECTION,
   type LetterSelection,
@@ -20,6 +21,7 @@ import {
 } from '../../../documents/letters/selection';
 import { useRecordState, useToday } from '../../../hooks/useAppState';
 import { useFeedback } from '../../../hooks/useFeedback';
+import { getLetterDetailsRoute } from '../details/detailsRoute';
 import { ExportRoute, type ExportSubject } from '../ExportRoute';
 import { ExportFrame } from '../preview/ExportFrame';
 import { ItemSheet } from './ItemSheet';
@@ -27,7 +29,6 @@ import { listLetterNotices } from './letterNotices';
 import { LetterTypeSelector } from './LetterTypeSelector';
 import { NoItemsPanel } from './NoItemsPanel';
 import { formatOmissions } from './omissions';
-import { useRecipientAddress } from './useRecipientAddress';
 
 function LetterExport({ citation, group }: ExportSubject): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +40,7 @@ function LetterExport({ citation, group }: ExportSubject): ReactElement {
   const [selections, setSelections] = useState<Partial<Record<LetterType, LetterSelection>>>({});
   const [includesObjections, setIncludesObjections] = useState(false);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const recipientAddress = useRecipientAddress(type, { citation, group });
+  const recipientAddress = group.site[getRecipientAddressField(type, citation.issuingAuthority)];
 
   const selection = selections[type] ?? DEFAULT_SELECTION;
   const candidates = useMemo(() => listCandidates(type, group.items, selection), [group, selection, type]);
@@ -108,7 +109,7 @@ function LetterExport({ citation, group }: ExportSubject): ReactElement {
                   ? t('exportPreview.letter.complete')
                   : t('exportPreview.letter.markerCount', { count: markerCount })
               }
-              onPress={() => router.navigate(`/export/details?citationId=${citation.id}&type=${type}`)}
+              onPress={() => router.navigate(getLetterDetailsRoute(citation.id, type))}
             />
             {hasObjection && (
               <SwitchRow
