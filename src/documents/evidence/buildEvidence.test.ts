@@ -44,6 +44,12 @@ test('lists the events in date order with their proof and photos', () => {
   expect(sortByOccurrence(readEvidence([], { group: buildSampleInspection() }), expected)).toEqual(expected);
 });
 
+test('attributes the description to the citation', () => {
+  expect(readEvidence([buildCitationRecord({ description: 'No guardrail was in place.' })])).toContain(
+    'The citation alleges: No guardrail was in place.',
+  );
+});
+
 test('gives a federal section its official heading', () => {
   expect(readEvidence([buildCitationRecord()])).toContain(
     '29 CFR 1926.501(b)(13) Duty to have fall protection',

@@ -34,8 +34,11 @@ function buildItemReference(citations: readonly Citation[], { itemCount, t }: En
   return [{ type: 'reference', text: citations.map((citation) => formatItemLabel(citation, t)).join('; ') }];
 }
 
+/** The description is attributed to the citation, because in the employer's own voice it reads as an admission. */
 function buildCitedCondition(citation: Citation, { listNextPhotos, t }: EntryContext): Block[] {
-  const blocks = [...buildDetail(citation.description), ...buildPhotos(listNextPhotos(citation.id))];
+  const { description } = citation;
+  const allegation = description === '' ? '' : t('documents.evidence.allegation', { description });
+  const blocks = [...buildDetail(allegation), ...buildPhotos(listNextPhotos(citation.id))];
   return blocks.length === 0 ? [] : [{ type: 'label', text: formatItemLabel(citation, t) }, ...blocks];
 }
 

@@ -156,6 +156,10 @@ describe('abatement certification', () => {
     );
   });
 
+  test('admits no violation', () => {
+    expect(readItemLetter('certification', {})).toContain('Nothing in this certification is an admission');
+  });
+
   test('attaches the photos of the correction but not of the cited condition', () => {
     const { blocks } = buildSampleLetter('certification', buildSampleInspection());
 

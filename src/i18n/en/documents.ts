@@ -58,6 +58,7 @@ export const documents = {
     finalPenalty: 'Final: {{amount}}',
     finalClassification: 'Final: {{classification}}',
     chronology: 'Chronology',
+    allegation: 'The citation alleges: {{description}}',
     photosOmitted_one: 'This copy leaves out {{count}} photo.',
     photosOmitted_other: 'This copy leaves out {{count}} photos.',
     orEarlier: 'or earlier',
@@ -122,7 +123,7 @@ export const documents = {
       photoReference_one: 'Photo {{first}}, attached',
       photoReference_other: 'Photos {{first}}–{{last}}, attached',
       attestation:
-        'Affected employees and their representatives have been informed of the abatement. I attest that the information in this document is accurate.',
+        'Affected employees and their representatives have been informed of the abatement. I attest that the information in this document is accurate. Nothing in this certification is an admission of a violation.',
       attachment: 'Attachment: photos of the corrections',
     },
   },
