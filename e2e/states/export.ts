@@ -76,6 +76,16 @@ export const states: ScreenState[] = [
     prepare: createTapSequence(['Share PDF'], 'Share a partial notice?'),
   },
   {
+    name: 'export-letter-similar-item',
+    url: `/citation/${SAMPLE_IDS.ladderCitation}?scenario=sample&entitlement=pro`,
+    async prepare(page) {
+      await tap(page, 'Edit citation');
+      await typeText(page, 'Inspection number', '');
+      for (const name of ['Save', 'Only this item', 'Letter draft']) await tap(page, name);
+      await waitForPreview(page);
+    },
+  },
+  {
     name: 'export-letter-late',
     url: getUrl('letter', 'sample', SAMPLE_IDS.hazardCitation),
     prepare: waitForPreview,

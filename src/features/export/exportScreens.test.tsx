@@ -253,6 +253,14 @@ describe('letter', () => {
     expect(screen.getByRole('checkbox')).toHaveAccessibleName(/^Citation 1, Item 2/);
   });
 
+  test('warns of an item that was logged without the inspection number', async () => {
+    await openExport('letter', {
+      items: [fallItem, buildCitationRecord({ itemNo: '2', inspectionNo: null })],
+    });
+
+    expect(screen.getByText("1 similar item isn't in this notice")).toBeOnTheScreen();
+  });
+
   test('shows what a state plan requires', async () => {
     await openExport('letter', { items: [buildCitationRecord({ issuingAuthority: 'MN' })] });
 

@@ -35,7 +35,7 @@ export const exportPreview = {
     },
     shared: 'PDF created. Sign it and send it yourself.',
     items: 'Items: {{includedCount}} of {{itemCount}}',
-    nothingLeftOut: 'Nothing you logged is left out',
+    nothingLeftOut: 'All you logged for this inspection',
     leftOut: 'Left out: {{omissions}}',
     leftOutGrounds: '{{item}} ({{grounds}})',
     leftOutWithdrawn: '{{item}} (withdrawn)',
@@ -72,15 +72,22 @@ export const exportPreview = {
       closed: 'The deadline was {{date}}',
       possibly_closed: 'The deadline may have been {{date}}',
     },
+    similarItems: {
+      title_one: "{{count}} similar item isn't in this notice",
+      title_other: "{{count}} similar items aren't in this notice",
+      text: '{{item}} has a different inspection number, site or issue date. If it came in the same packet, make them match.',
+      action: 'Edit item',
+    },
     checkItems: 'Check it against your citation. Any item not listed becomes final.',
     late: 'A late notice may be rejected. Call the office on your citation today.',
-    conference: "A conference doesn't pause the contest deadline, {{date}}.",
+    conference:
+      "A conference doesn't pause the contest deadline, {{date}}. Post a notice of it for employees before you meet.",
     lateConference:
       'Conferences are held before the contest deadline, {{date}}. Call the office on your citation.',
     objectionOmitted:
       'An objection that mentions a contest or an appeal is left out, so that this stays a request.',
     tellEmployees:
-      'By signing, you state that affected employees were told. Post a copy no later than you send it.',
+      'By signing, you state that affected employees were told. Post a copy no later than you send it. Enclose any proof that your citation asks for.',
     stateForm: '{{state}} may have its own form or rules for this. Check your citation.',
     proofMissing: 'Willful and repeat items need proof. Add photos or enclose documents for: {{items}}',
     failedReinspection: 'A re-inspection failed for: {{items}}. Certify only what is corrected.',

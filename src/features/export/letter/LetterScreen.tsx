@@ -29,6 +29,7 @@ import { listLetterNotices } from './letterNotices';
 import { LetterTypeSelector } from './LetterTypeSelector';
 import { NoItemsPanel } from './NoItemsPanel';
 import { formatOmissions } from './omissions';
+import { SimilarItemsNotice } from './SimilarItemsNotice';
 
 function LetterExport({ citation, group }: ExportSubject): ReactElement {
   const { t } = useTranslation();
@@ -83,6 +84,7 @@ function LetterExport({ citation, group }: ExportSubject): ReactElement {
         sharedText={t('exportPreview.letter.shared')}
       >
         <LetterTypeSelector selectedType={type} onSelect={setType} />
+        {type === 'contest' && <SimilarItemsNotice citation={citation} />}
         {listLetterNotices({ type, items, includesObjections, today }, t).map(({ text, ...notice }) => (
           <Notice key={text} {...notice}>
             {text}

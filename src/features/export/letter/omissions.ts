@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
 
 import type { LetterItem, LetterType } from '../../../documents/letters/letterInput';
-import { formatItemNumbers } from '../../../domain/inspection';
+import { formatItemNumbers, getInspectionKey } from '../../../domain/inspection';
 import { type Citation, type CitationRecord, CONTEST_SCOPES } from '../../../domain/model';
+import type { Records } from '../../../domain/records';
 
 /** More than this would push the options off the screen. The item sheet shows all of them. */
 const MAX_LISTED_COUNT = 4;
@@ -13,6 +14,18 @@ function formatItemName(citation: Citation, t: TFunction): string {
 
 export function formatItemNames(items: readonly CitationRecord[], t: TFunction): string {
   return items.map(({ citation }) => formatItemName(citation, t)).join('; ');
+}
+
+/**
+ * Returns the items outside the inspection of `citation` that may be on the same paper: those that share its
+ * inspection number, or its site and issue date. One blank or mistyped field separates an item from its inspection.
+ */
+export function listSimilarItems(records: Records, citation: Citation): CitationRecord[] {
+  return [...records.citationRecords.values()].filter(({ citation: other }) => {
+    const hasSameNumber = other.inspectionNo !== null && other.inspectionNo === citation.inspectionNo;
+    const hasSameSiteAndDate = other.siteId === citation.siteId && other.issuedOn === citation.issuedOn;
+    return (hasSameNumber || hasSameSiteAndDate) && getInspectionKey(other) !== getInspectionKey(citation);
+  });
 }
 
 /** Names the items of `allItems`, and for a notice the grounds, that the letter lacks. Returns null when it lacks none. */
