@@ -75,13 +75,13 @@ export const exportPreview = {
     similarItems: {
       title_one: "{{count}} similar item isn't in this notice",
       title_other: "{{count}} similar items aren't in this notice",
-      text: '{{item}} has a different inspection number, site or issue date. If it came in the same packet, make them match.',
-      action: 'Edit item',
+      text: '{{item}} has a different inspection number, site or issue date. If it came in the same packet, correct the one that is wrong.',
+      action: 'See that item',
     },
     checkItems: 'Check it against your citation. Any item not listed becomes final.',
     late: 'A late notice may be rejected. Call the office on your citation today.',
     conference:
-      "A conference doesn't pause the contest deadline, {{date}}. Post a notice of it for employees before you meet.",
+      "A conference doesn't pause the contest deadline, {{date}}. Post the meeting time for employees beforehand.",
     lateConference:
       'Conferences are held before the contest deadline, {{date}}. Call the office on your citation.',
     objectionOmitted:

@@ -20,7 +20,7 @@ export function SimilarItemsNotice({ citation }: { citation: Citation }): ReactE
       title={t('exportPreview.notices.similarItems.title', { count: items.length })}
       action={{
         label: t('exportPreview.notices.similarItems.action'),
-        onPress: () => router.navigate(`/citation/${firstCitation.id}/edit`),
+        onPress: () => router.navigate(`/citation/${firstCitation.id}`),
       }}
     >
       {t('exportPreview.notices.similarItems.text', { item: formatItemLabel(firstCitation, t) })}
