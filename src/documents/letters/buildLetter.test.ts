@@ -157,7 +157,7 @@ describe('abatement certification', () => {
   });
 
   test('admits no violation', () => {
-    expect(readItemLetter('certification', {})).toContain('Nothing in this certification is an admission');
+    expect(readItemLetter('certification', {})).toContain('This letter admits no violation.');
   });
 
   test('attaches the photos of the correction but not of the cited condition', () => {

@@ -123,7 +123,7 @@ export const documents = {
       photoReference_one: 'Photo {{first}}, attached',
       photoReference_other: 'Photos {{first}}–{{last}}, attached',
       attestation:
-        'Affected employees and their representatives have been informed of the abatement. I attest that the information in this document is accurate. Nothing in this certification is an admission of a violation.',
+        'Affected employees and their representatives have been informed of the abatement. I attest that the information in this document is accurate. This letter admits no violation.',
       attachment: 'Attachment: photos of the corrections',
     },
   },
