@@ -205,6 +205,18 @@ describe('in the abatement editor', () => {
     expect(await listFiles(app)).toHaveLength(1);
   });
 
+  test('Stop covers the form until the imported photos are in it', async () => {
+    await openRecord({
+      url: editorUrl,
+      configure: ({ photoCapture }) => (photoCapture.delayMilliseconds = 1000),
+    });
+    await addPhotos();
+
+    await press('Stop');
+
+    expect(screen.getByText('Adding photos')).toBeOnTheScreen();
+  });
+
   test('discarding deletes the added files and keeps the saved one', async () => {
     const photos: Partial<Photo>[] = [
       { ownerType: 'abatement', ownerId: abatementId, fileName: 'saved.jpg' },

@@ -51,11 +51,15 @@ export function usePhotoImport({
 
   async function runWithProgress(source: PhotoSource): Promise<ImportResult | 'denied'> {
     const controller = new AbortController();
-    function stop(): void {
-      controller.abort();
+    let isDismissed = false;
+    // Once images are being stored, the dialog stays until they are returned: an earlier Save would omit them.
+    const stop = (): void => controller.abort();
+    function dismissImport(): void {
+      isDismissed = true;
+      stop();
       setActiveImport(null);
     }
-    setActiveImport({ progress: null, stop });
+    setActiveImport({ progress: null, stop: dismissImport });
     try {
       return await wrapImport(() =>
         photos.importPhotos(source, owner, {
@@ -64,7 +68,7 @@ export function usePhotoImport({
         }),
       );
     } finally {
-      if (!controller.signal.aborted) setActiveImport(null);
+      if (!isDismissed) setActiveImport(null);
     }
   }
 
