@@ -21,7 +21,6 @@ const TABS = [
   { routeName: 'settings', labelKey: 'settings', Icon: Settings },
 ] as const;
 
-const MAX_BADGE_COUNT = 99;
 /** Mounting is most of the cost of opening a tab, so the tabs are mounted one by one after the launch. */
 const PRELOAD_INTERVAL_MS = 600;
 
@@ -77,7 +76,7 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps): Re
                 maxFontSizeMultiplier={1}
                 style={styles.badge}
               >
-                {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
+                {count}
               </AppText>
             )}
           </Touchable>
