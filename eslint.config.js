@@ -1,19 +1,15 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
+
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const typescriptEslint = require('typescript-eslint');
 
 /** A layer may import only the layers after it. */
 const LAYERS = ['features', 'components', 'hooks', 'state', 'storage', 'services', 'documents', 'domain'];
-const FEATURES = [
-  'abatement',
-  'citations',
-  'export',
-  'inspection',
-  'lock',
-  'paywall',
-  'reference',
-  'settings',
-];
+const PURE_PATHS = ['./src/domain', './src/documents'];
+const FEATURES = readdirSync(path.join(__dirname, 'src/features'));
+const GLOBAL_OBJECTS = ['globalThis', 'global', 'window', 'self'];
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 const APP_FILES = ['index.ts', 'app/**', 'src/**', 'modules/**'];
 const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx', 'tests/**', 'e2e/**'];
@@ -23,7 +19,7 @@ const getLayerPath = (layer) => `./src/${layer}`;
 const importZones = [
   ...LAYERS.map((layer, index) => ({
     target: getLayerPath(layer),
-    from: ['./app', ...LAYERS.slice(0, index).map(getLayerPath)],
+    from: ['./app', './src/createApp.tsx', ...LAYERS.slice(0, index).map(getLayerPath)],
   })),
   ...FEATURES.map((feature) => ({
     target: `./src/features/${feature}`,
@@ -31,8 +27,14 @@ const importZones = [
     except: [`./${feature}`],
   })),
   { target: ['./src/theme', './src/i18n'], from: ['./app', ...LAYERS.map(getLayerPath)] },
-  { target: ['./src/domain', './src/documents'], from: './src/i18n' },
-  { target: ['./index.ts', './app', './src', './modules'], from: ['./dev', './tests', './e2e'] },
+  {
+    target: PURE_PATHS,
+    from: ['./src/i18n', './src/theme/palette.ts', './src/theme/paperTheme.ts', './modules'],
+  },
+  {
+    target: ['./index.ts', './app', './src', './modules'],
+    from: ['./dev', './tests', './e2e', './benchmarks', './scripts'],
+  },
 ];
 
 const barrelImports = ['lucide-react-native', 'date-fns', '@expo-google-fonts/inter'].map((name) => ({
@@ -85,7 +87,8 @@ module.exports = defineConfig([
       'no-restricted-globals': ['error', ...NETWORK_GLOBALS, '__DEV__'],
       'no-restricted-properties': [
         'error',
-        ...NETWORK_GLOBALS.map((property) => ({ object: 'globalThis', property })),
+        ...GLOBAL_OBJECTS.flatMap((object) => NETWORK_GLOBALS.map((property) => ({ object, property }))),
+        { property: 'downloadFileAsync', message: 'The app makes no network request.' },
         { property: 'toSorted', message: 'Hermes does not implement it.' },
         { object: 'Object', property: 'groupBy', message: 'Hermes does not implement it.' },
       ],
@@ -99,7 +102,10 @@ module.exports = defineConfig([
     files: ['src/domain/**', 'src/documents/**'],
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo', 'expo-*'] }],
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react', 'react-*', '@react-*/*', 'expo', 'expo-*', '@expo/*'] },
+      ],
     },
   },
 ]);
