@@ -1,8 +1,8 @@
 import {
   type AbatementInput,
-  buildDeleteAbatement,
-  buildSaveAbatement,
-  buildSetAbatementCompletion,
+  buildAbatementDeletion,
+  buildAbatementSave,
+  buildAbatementCompletion,
   hasNewPhotos,
 } from '../domain/changes/abatementChanges';
 import type { IsoDate } from '../domain/isoDate';
@@ -29,15 +29,15 @@ export function createAbatementActions(
         if (hasNewPhotos(records, input)) {
           assertFeatureAllowed('photos', { entitlement: getEntitlement(), records });
         }
-        return buildSaveAbatement(records, input, context);
+        return buildAbatementSave(records, input, context);
       }, draftRoute),
 
     setAbatementCompletion: (abatementId, completedOn) =>
       persistence.commitChange((records, context) =>
-        buildSetAbatementCompletion(records, abatementId, completedOn, context),
+        buildAbatementCompletion(records, abatementId, completedOn, context),
       ),
 
     deleteAbatement: (abatementId, draftRoute) =>
-      persistence.commitChange((records) => buildDeleteAbatement(records, abatementId), draftRoute),
+      persistence.commitChange((records) => buildAbatementDeletion(records, abatementId), draftRoute),
   };
 }

@@ -11,9 +11,9 @@ import { removeDuplicateAbatements } from '../recordRepair';
 import { applyOperations, findAbatement, getCitationRecord, type Records } from '../records';
 import {
   type AbatementInput,
-  buildDeleteAbatement,
-  buildSaveAbatement,
-  buildSetAbatementCompletion,
+  buildAbatementDeletion,
+  buildAbatementSave,
+  buildAbatementCompletion,
 } from './abatementChanges';
 
 const context = buildChangeContext({ today: '2025-07-09', now: '2025-07-09T16:00:00.000Z' });
@@ -42,14 +42,14 @@ function buildFixture(overrides: Partial<Abatement> = {}, citationOverrides: Par
 }
 
 function applySave(records: Records, input: AbatementInput) {
-  return applyOperations(records, buildSaveAbatement(records, input, context));
+  return applyOperations(records, buildAbatementSave(records, input, context));
 }
 
 function getSavedAbatement(records: Records, input: AbatementInput) {
   return findAbatement(applySave(records, input), input.id)?.abatement;
 }
 
-describe('buildSaveAbatement', () => {
+describe('buildAbatementSave', () => {
   test('creates one abatement when the same input is saved twice', () => {
     const { records, input, destinationId } = buildFixture();
     const newInput = { ...input, id: createTestId(), citationId: destinationId, photos: [] };
@@ -97,7 +97,7 @@ describe('buildSaveAbatement', () => {
 
   test('an interrupted move resolves to the destination after the clock was set back', () => {
     const { records, input, destinationId } = buildFixture({ updatedAt: '2025-08-01T00:00:00.000Z' });
-    const operations = buildSaveAbatement(records, { ...input, citationId: destinationId }, context);
+    const operations = buildAbatementSave(records, { ...input, citationId: destinationId }, context);
     const interrupted = applyOperations(records, operations.slice(0, 1));
 
     const repaired = applyOperations(interrupted, removeDuplicateAbatements(interrupted));
@@ -134,9 +134,9 @@ describe('buildSaveAbatement', () => {
   });
 });
 
-describe('buildSetAbatementCompletion', () => {
+describe('buildAbatementCompletion', () => {
   function applyCompletion(records: Records, abatementId: string, completedOn: string | null) {
-    const operations = buildSetAbatementCompletion(records, abatementId, completedOn, context);
+    const operations = buildAbatementCompletion(records, abatementId, completedOn, context);
     return findAbatement(applyOperations(records, operations), abatementId)?.abatement;
   }
 
@@ -162,11 +162,11 @@ describe('buildSetAbatementCompletion', () => {
   });
 });
 
-describe('buildDeleteAbatement', () => {
+describe('buildAbatementDeletion', () => {
   test('removes the abatement and only its photos', () => {
     const { records, input, sourceId, citationPhotoId } = buildFixture();
 
-    const result = applyOperations(records, buildDeleteAbatement(records, input.id));
+    const result = applyOperations(records, buildAbatementDeletion(records, input.id));
 
     expect(getCitationRecord(result, sourceId)).toMatchObject({
       abatements: [],
@@ -175,6 +175,6 @@ describe('buildDeleteAbatement', () => {
   });
 
   test('returns no operation for an unknown id', () => {
-    expect(buildDeleteAbatement(buildFixture().records, createTestId())).toEqual([]);
+    expect(buildAbatementDeletion(buildFixture().records, createTestId())).toEqual([]);
   });
 });

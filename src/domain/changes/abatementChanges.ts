@@ -36,7 +36,7 @@ export function hasNewPhotos(records: Records, input: AbatementInput): boolean {
 }
 
 /** Creates or replaces the abatement `input.id`. A move to another citation writes the destination first. */
-export function buildSaveAbatement(
+export function buildAbatementSave(
   records: Records,
   { photos: contents, ...fields }: AbatementInput,
   { today, now }: ChangeContext,
@@ -66,7 +66,7 @@ export function buildSaveAbatement(
 }
 
 /** Completes the abatement on `completedOn`, or reopens it when `completedOn` is null. */
-export function buildSetAbatementCompletion(
+export function buildAbatementCompletion(
   records: Records,
   abatementId: string,
   completedOn: IsoDate | null,
@@ -85,7 +85,7 @@ export function buildSetAbatementCompletion(
 }
 
 /** Deletes the abatement and its photos. Returns no operation when it is already deleted. */
-export function buildDeleteAbatement(records: Records, abatementId: string): RecordOperation[] {
+export function buildAbatementDeletion(records: Records, abatementId: string): RecordOperation[] {
   const record = findAbatement(records, abatementId)?.record;
   return record === undefined ? [] : [{ type: 'putCitation', record: removeAbatement(record, abatementId) }];
 }
