@@ -1,31 +1,45 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from './useFeedback';
 
+interface DiscardGuard {
+  /** Resolves to whether the user agrees to discard the input. */
+  confirmDiscard: () => Promise<boolean>;
+  /** Disables the guard, for a screen whose input was saved. */
+  allowExit: () => void;
+}
+
 /**
  * While `isDirty`, asks before the screen is removed by a button, the back gesture or the hardware key, and calls
- * `onDiscard` once the user agrees. Returns a function that lifts the guard for a screen whose input was saved.
+ * `onDiscard` once the user agrees.
  */
-export function useDiscardGuard(isDirty: boolean, onDiscard: () => void): () => void {
+export function useDiscardGuard(isDirty: boolean, onDiscard: () => void): DiscardGuard {
   const navigation = useNavigation();
   const { askConfirmation } = useFeedback();
   const { t } = useTranslation();
   const isExitAllowed = useRef(false);
 
-  async function confirmExit(exit: () => void): Promise<void> {
-    const isConfirmed = await askConfirmation({
+  function confirmDiscard(): Promise<boolean> {
+    return askConfirmation({
       title: t('common.discard.title'),
       message: t('common.discard.message'),
       confirmLabel: t('common.discard.confirm'),
       cancelLabel: t('common.discard.cancel'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
+  }
+
+  async function confirmExit(exit: () => void): Promise<void> {
+    if (!(await confirmDiscard())) return;
     onDiscard();
     exit();
+  }
+
+  function allowExit(): void {
+    isExitAllowed.current = true;
   }
 
   usePreventRemove(isDirty, ({ data }) => {
@@ -34,7 +48,5 @@ export function useDiscardGuard(isDirty: boolean, onDiscard: () => void): () => 
     else void confirmExit(exit);
   });
 
-  return useCallback(() => {
-    isExitAllowed.current = true;
-  }, []);
+  return { confirmDiscard, allowExit };
 }

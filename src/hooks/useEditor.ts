@@ -35,7 +35,7 @@ export interface Editor<Values extends FieldValues> {
   form: UseFormReturn<Values, unknown, Values>;
   scroller: FieldScroller;
   isDraftRestored: boolean;
-  /** Returns the form to `initialValues`. */
+  /** Returns the form to `initialValues` once the user has confirmed. */
   startOver: () => void;
   /** Stores the draft, even of an unchanged form, before `task`, during which the system may end the app. */
   runWithStoredDraft: <Result>(task: () => Promise<Result>) => Promise<Result>;
@@ -87,7 +87,9 @@ export function useEditor<Values extends FieldValues>(options: EditorOptions<Val
     shouldFocusError: false,
   });
 
-  const allowExit = useDiscardGuard(isDirty, () => {
+  const { confirmDiscard, allowExit } = useDiscardGuard(isDirty, () => {
+    // Prevents a change or a Save during the exit transition from storing the discarded input.
+    isBusy.current = true;
     if (draft === undefined) return;
     draftWriter.scheduleDraft(null);
     void draftWriter.flushDraft();
@@ -114,6 +116,11 @@ export function useEditor<Values extends FieldValues>(options: EditorOptions<Val
     return task().finally(updateDraft);
   }
 
+  function resumeEditing(): void {
+    isBusy.current = false;
+    updateDraft();
+  }
+
   /** `isBusy` stays set after a success, because the screen is still visible during its exit transition. */
   async function runStep(
     { write, exit }: SaveStep,
@@ -124,10 +131,9 @@ export function useEditor<Values extends FieldValues>(options: EditorOptions<Val
     if (await runChange(write, { kind, retry })) {
       allowExit();
       exit();
-      return;
+    } else {
+      resumeEditing();
     }
-    isBusy.current = false;
-    updateDraft();
   }
 
   function submit(prepare: Parameters<Editor<Values>['submit']>[0]): void {
@@ -136,11 +142,11 @@ export function useEditor<Values extends FieldValues>(options: EditorOptions<Val
     void form.handleSubmit(
       async (values) => {
         const step = await prepare(values);
-        if (step === null) isBusy.current = false;
+        if (step === null) resumeEditing();
         else await runStep(step, 'save', () => submit(prepare));
       },
       (errors) => {
-        isBusy.current = false;
+        resumeEditing();
         scroller.revealFirstField(Object.keys(errors));
       },
     )();
@@ -152,11 +158,20 @@ export function useEditor<Values extends FieldValues>(options: EditorOptions<Val
     await runStep(step, 'delete');
   }
 
-  function startOver(): void {
+  async function resetForm(): Promise<void> {
+    if (!(await confirmDiscard())) return;
     form.reset(initialValues);
     updateDraft();
     setIsDraftRestored(false);
   }
 
-  return { form, scroller, isDraftRestored, startOver, runWithStoredDraft, submit, submitDeletion };
+  return {
+    form,
+    scroller,
+    isDraftRestored,
+    startOver: () => void resetForm(),
+    runWithStoredDraft,
+    submit,
+    submitDeletion,
+  };
 }
