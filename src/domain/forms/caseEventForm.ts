@@ -39,6 +39,7 @@ function findEventDateError(
 
 export function createCaseEventFormSchema(
   limits: DateLimits,
+  allowedCitationIds: readonly string[],
   t: TFunction,
 ): z.ZodType<CaseEventFormValues, CaseEventFormValues> {
   return z
@@ -46,7 +47,11 @@ export function createCaseEventFormSchema(
       id: z.string(),
       type: z.enum(CASE_EVENT_TYPES).nullable(),
       eventOn: createDateSchema({ requiredMessage: t('common.validation.dateRequired') }, t),
-      citationIds: z.array(z.string()).min(1, t('inspection.event.errors.items')),
+      // A restored draft can name a citation that has been deleted since.
+      citationIds: z
+        .array(z.string())
+        .overwrite((ids) => ids.filter((id) => allowedCitationIds.includes(id)))
+        .min(1, t('inspection.event.errors.items')),
       contestScope: z.array(z.enum(CONTEST_SCOPES)),
       note: createParagraphSchema({ maxLength: MAX_LENGTHS.eventNote }, t),
     })

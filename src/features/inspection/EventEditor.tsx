@@ -44,7 +44,11 @@ export function EventEditor({
   const today = useToday();
   const earliest = getEarliestDeadlineCitation(items);
   const { issuedOn } = earliest;
-  const schema = useMemo(() => createCaseEventFormSchema({ today, issuedOn }, t), [issuedOn, t, today]);
+  const schema = useMemo(() => {
+    // A stored event can also name an unreadable citation, which is not among `items`.
+    const citationIds = [...items.map(({ citation }) => citation.id), ...initialValues.citationIds];
+    return createCaseEventFormSchema({ today, issuedOn }, citationIds, t);
+  }, [initialValues, issuedOn, items, t, today]);
   const editor = useEditor({
     schema,
     initialValues,
@@ -99,7 +103,7 @@ export function EventEditor({
         <EventNotice control={control} citation={earliest} />
       </FormSection>
       <FormSection>
-        {items.length > 1 && (
+        {(items.length > 1 || editor.isDraftRestored) && (
           <EventItemsField control={control} citations={items.map(({ citation }) => citation)} />
         )}
         {type === 'contest_sent' && (

@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { buildCaseEvent, buildCitationRecord, buildRecords } from '../../../dev/builders';
 import { advanceTime, pickDate, press, renderApp } from '../../../tests/support/renderApp';
@@ -83,4 +83,20 @@ test('deleting a contest brings the reminders back', async () => {
   await advanceTime(1000);
 
   expect([countWhileFiled, services.notifications.listPending().length]).toEqual([0, 3]);
+});
+
+test('an event draft whose only chosen item was deleted asks for an item', async () => {
+  const app = await renderInspection();
+  await press('Add event');
+  await press('Payment');
+  await press(/^Citation 1, Item 2 /, 'checkbox');
+  await advanceTime(1000);
+  const [firstId] = app.getRecords().citationRecords.keys();
+  const { appState } = await app.relaunch();
+  await act(() => appState.citations.deleteCitation(firstId!));
+  await press('Continue');
+
+  await press('Save');
+
+  expect(screen.getByText('Choose at least one item.')).toBeOnTheScreen();
 });

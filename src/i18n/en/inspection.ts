@@ -44,7 +44,7 @@ export const inspection = {
     contestHint: 'The chosen items are marked as filed, and their contest reminders stop.',
     contestAfterDeadline: 'This is after the contest deadline, {{date}}.',
     answerHint:
-      'An answer is due {{date}}, 21 days after service. Reminders run until you record it as sent.',
+      'An answer is due {{date}}, 21 days after service. Enter the day it was served, which can be before it reached you. Reminders run until you record the answer as sent.',
     stateAnswerHint:
       'A state plan sets its own time to answer, so no date is counted here. Check the complaint.',
     settlementHint: "After saving, record each item's outcome on its own page.",
