@@ -61,7 +61,7 @@ export const siteSchema = z.object({
   createdAt: dateTime,
 });
 
-export const citationSchema = z.object({
+const citationSchema = z.object({
   id,
   siteId: id,
   inspectionNo: z.string().max(MAX_LENGTHS.inspectionNo).nullable(),
@@ -89,7 +89,7 @@ export const citationSchema = z.object({
 });
 
 /** The status is derived by `getAbatementStatus` and not stored. */
-export const abatementSchema = z.object({
+const abatementSchema = z.object({
   id,
   citationId: id,
   action: z.string().min(1).max(MAX_LENGTHS.action),

@@ -17,9 +17,9 @@ import { createCitationActions } from './citations';
 
 async function setUp(
   items: CitationRecord[],
-  { entitlement = 'free' as Entitlement, caseEvents = [] as CaseEvent[] } = {},
+  { entitlement = 'free' as Entitlement, caseEvents = [] as CaseEvent[], sites = [buildSite()] } = {},
 ) {
-  const { core } = await loadCoreState({ records: buildRecords(items, { caseEvents }) });
+  const { core } = await loadCoreState({ records: buildRecords(items, { caseEvents, sites }) });
   const getRecords = () => core.recordStore.getState().records;
   return {
     ...createCitationActions(core, { getEntitlement: () => entitlement }),
@@ -66,6 +66,16 @@ describe('saveCitation', () => {
     ]);
   });
 
+  test('moves the date of a correction during inspection with the issue date', async () => {
+    const app = await setUp([]);
+    const { values, ...save } = buildSave({ correctedDuringInspection: true });
+    await app.saveCitation({ ...save, values });
+
+    await app.saveCitation({ ...save, values: { ...values, issuedOn: '2025-06-20' } });
+
+    expect(app.getRecord(values).abatements).toMatchObject([{ completedOn: '2025-06-20' }]);
+  });
+
   test('dates an objection on the day it is first entered', async () => {
     const item = buildCitationRecord();
     const app = await setUp([item]);
@@ -106,6 +116,26 @@ describe('saveCitation', () => {
     await app.saveCitation(buildSave({ siteName: 'Main shop' }, item.citation));
 
     expect(app.getRecords().sites.map(({ name }) => name)).toEqual(['Main shop']);
+  });
+
+  test('keeps the addresses of a site that its only citation renames on the free tier', async () => {
+    const item = buildCitationRecord();
+    const addresses = { address: '12 Harbor St', areaOfficeAddress: '1 Federal Plaza' };
+    const app = await setUp([item], { sites: [buildSite(addresses)] });
+
+    await app.saveCitation(buildSave({ siteName: 'Harbor Street reroof' }, item.citation));
+
+    expect(app.getRecords().sites).toMatchObject([addresses]);
+  });
+
+  test('saves although a sibling was deleted while the editor was open', async () => {
+    const item = buildCitationRecord();
+    const app = await setUp([item]);
+    const { values } = buildSave({ receivedOn: '2025-06-27' }, item.citation);
+
+    await app.saveCitation({ values, siblingIds: [createTestId()], sharedGroups: ['deadline'] });
+
+    expect(app.getRecord(item.citation).citation.contestDeadline).toBe('2025-07-21');
   });
 
   test('gives the last free slot to only one of two concurrent saves', async () => {

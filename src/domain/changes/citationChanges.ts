@@ -7,13 +7,7 @@ import { SHARED_FIELD_GROUPS, type SharedFieldGroup } from '../forms/sharedField
 import type { Abatement, Citation, Entitlement, Site } from '../model';
 import { assertFeatureAllowed } from '../planLimits';
 import { detachCitations } from '../recordRepair';
-import {
-  type ChangeContext,
-  getCitationRecord,
-  type RecordOperation,
-  type Records,
-  upsertById,
-} from '../records';
+import { type ChangeContext, type RecordOperation, type Records, upsertById } from '../records';
 import { findSiteByName, findUnusedSite } from '../sites';
 import { buildCitationUpdate } from './finalizeCitationRecord';
 
@@ -23,6 +17,8 @@ export interface CitationSave {
   /** The other items of the inspection, which receive the fields of `sharedGroups`. */
   siblingIds: readonly string[];
   sharedGroups: readonly SharedFieldGroup[];
+  /** The items of the inspection that the citation joins, when they receive its `deadline` group. */
+  joinedIds?: readonly string[];
 }
 
 /** Returns the site named in `save`: an existing one, or a new one that the entitlement allows. */
@@ -43,6 +39,10 @@ function resolveSite(
   assertFeatureAllowed('sites', { entitlement, records, movedCitationIds });
   // Reusing the replaced site's id keeps every stored citation valid between the site write and the citation write.
   const replacedSite = entitlement === 'free' ? findUnusedSite(records, movedCitationIds) : undefined;
+  if (replacedSite !== undefined && replacedSite.id === records.citationRecords.get(id)?.citation.siteId) {
+    // The citation stays at its site, so this is a rename and the addresses still apply.
+    return { ...replacedSite, name: siteName, stateCode: siteStateCode };
+  }
   return {
     id: replacedSite?.id ?? context.createId(),
     name: siteName,
@@ -103,9 +103,8 @@ function buildInitialAbatements(
       id: context.createId(),
       citationId: values.id,
       action: t('citations.initialAction'),
-      dueOn: correctedDuringInspection ? null : abatementDueOn,
-      // The inspection date is not recorded. The issue date is the latest day by which the condition was corrected.
-      completedOn: correctedDuringInspection ? values.issuedOn : null,
+      dueOn: abatementDueOn,
+      completedOn: null,
       proof: '',
       reinspection: 'pending',
       reinspectedOn: null,
@@ -118,9 +117,20 @@ function buildInitialAbatements(
   ];
 }
 
-function pickSharedFields(citation: Citation, groups: readonly SharedFieldGroup[]): Partial<Citation> {
+/** Copies the fields of `groups` from `source` to those of `citationIds` that still exist. */
+function buildSharedFieldUpdates(
+  records: Records,
+  source: Citation,
+  citationIds: readonly string[],
+  groups: readonly SharedFieldGroup[],
+  context: ChangeContext,
+): RecordOperation[] {
+  if (groups.length === 0) return [];
   const fields = groups.flatMap((group) => SHARED_FIELD_GROUPS[group]);
-  return Object.fromEntries(fields.map((field) => [field, citation[field]]));
+  const changes = Object.fromEntries(fields.map((field) => [field, source[field]]));
+  return citationIds
+    .flatMap((id) => records.citationRecords.get(id) ?? [])
+    .map((record) => buildCitationUpdate(record, changes, context));
 }
 
 /** Returns the operations that create or update a citation. Throws `ProRequiredError` at a free-tier limit. */
@@ -129,7 +139,7 @@ export function buildCitationSave(
   save: CitationSave,
   context: ChangeContext & { entitlement: Entitlement; t: TFunction },
 ): RecordOperation[] {
-  const { values, siblingIds, sharedGroups } = save;
+  const { values, siblingIds, sharedGroups, joinedIds = [] } = save;
   const previous = records.citationRecords.get(values.id);
   if (previous === undefined)
     assertFeatureAllowed('citations', { entitlement: context.entitlement, records });
@@ -145,13 +155,11 @@ export function buildCitationSave(
   const operations: RecordOperation[] = [];
   if (!records.sites.includes(site))
     operations.push({ type: 'putSites', sites: upsertById(records.sites, site) });
-  operations.push(buildCitationUpdate(record, citation, context));
-  if (sharedGroups.length > 0) {
-    const sharedFields = pickSharedFields(citation, sharedGroups);
-    operations.push(
-      ...siblingIds.map((id) => buildCitationUpdate(getCitationRecord(records, id), sharedFields, context)),
-    );
-  }
+  operations.push(
+    buildCitationUpdate(record, citation, context),
+    ...buildSharedFieldUpdates(records, citation, siblingIds, sharedGroups, context),
+    ...buildSharedFieldUpdates(records, citation, joinedIds, ['deadline'], context),
+  );
   return operations;
 }
 

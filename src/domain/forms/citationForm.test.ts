@@ -21,7 +21,13 @@ test.each([
   ['inspectionNo', ' #1760606 ', '1760606'],
   ['inspectionNo', 'Inspection Number: 1760606.015', '1760606.015'],
   ['citationNo', 'Citation 01', '1'],
+  ['inspectionNo', 'Insp. No. 1760606', '1760606'],
+  ['inspectionNo', '1 760 606', '1760606'],
+  ['inspectionNo', '1,760,606', '1760606'],
+  ['inspectionNo', '\u202A1760606\u202C', '1760606'],
   ['itemNo', 'Item 2 A', '2a'],
+  ['itemNo', '2(a)', '2a'],
+  ['itemNo', '2.', '2'],
   ['standardSection', 'Section 5(a)(1) of the Occupational Safety and Health Act of 1970', 'Section 5(a)(1)'],
   ['objection', ' One\r\nTwo\n', 'One\nTwo'],
 ])('normalizes %s %j to %j', (field, text, expectedText) => {
@@ -39,6 +45,12 @@ test.each([
   ['abatementDueOn', '2025-06-01', "This date can't be before the issue date."],
 ])('rejects %s %j', (field, value, message) => {
   expect(parseValues({ [field]: value }).error?.issues).toMatchObject([{ path: [field], message }]);
+});
+
+test('ignores the hidden abatement date of an item corrected during inspection', () => {
+  const { data } = parseValues({ abatementDueOn: '2025-06-01', correctedDuringInspection: true });
+
+  expect(data).toMatchObject({ abatementDueOn: null });
 });
 
 test.each([

@@ -19,7 +19,7 @@ import {
 } from '../model';
 import { normalizeStandardSection } from '../standardSection';
 import { findStatePlan } from '../statePlans';
-import { normalizeLine } from '../text';
+import { normalizeLine, normalizePrintedNumber } from '../text';
 import {
   addFieldIssues,
   createDateSchema,
@@ -55,16 +55,6 @@ export type CitationFormValues = {
   contestScope: ContestScope[];
 };
 
-/** Returns the number in "#1760606", "No. 2", "Item 02 A" and the like. */
-export function normalizePrintedNumber(text: string): string {
-  return normalizeLine(text)
-    .replace(/^(?:inspection|citation|item)? ?(?:number|no\.?|nr\.?)? ?[#:]? ?(?=\d)/i, '')
-    .replace(
-      /^0*(\d{1,3}) ?([a-z]?)$/i,
-      (_match, digits: string, suffix: string) => digits + suffix.toLowerCase(),
-    );
-}
-
 /** Returns the issuer to preselect for a site in `stateCode`, or null when the user must choose. */
 export function getDefaultIssuer(stateCode: string | null): string | null {
   return findStatePlan(stateCode)?.coverage === 'private_and_public' ? null : FEDERAL;
@@ -72,6 +62,11 @@ export function getDefaultIssuer(stateCode: string | null): string | null {
 
 function isBefore(date: IsoDate | null, otherDate: IsoDate | null): boolean {
   return date !== null && otherDate !== null && date < otherDate;
+}
+
+/** Drops the date whose field the editor hides, so that no error can appear on a hidden field. */
+function clearHiddenDate(values: CitationFormValues): CitationFormValues {
+  return values.correctedDuringInspection ? { ...values, abatementDueOn: null } : values;
 }
 
 export function createCitationFormSchema(
@@ -85,7 +80,7 @@ export function createCitationFormSchema(
       .max(maxLength, t('common.validation.tooLong', { maxLength }));
   const { standardSection: sectionLength } = MAX_LENGTHS;
 
-  return z
+  const fieldsSchema = z
     .object({
       id: z.string(),
       siteName: createLineSchema(
@@ -131,6 +126,7 @@ export function createCitationFormSchema(
         abatementDueOn: isBefore(values.abatementDueOn, values.issuedOn) && beforeIssueMessage,
       });
     });
+  return z.custom<CitationFormValues>().overwrite(clearHiddenDate).pipe(fieldsSchema);
 }
 
 export function buildBlankCitationValues(

@@ -1,10 +1,12 @@
+import { computeContestDeadline } from '../contestDeadline';
 import { getEarliestDeadlineCitation, listInspectionItems } from '../inspection';
-import { countCalendarDays } from '../isoDate';
-import type { Citation } from '../model';
+import { countCalendarDays, type IsoDate } from '../isoDate';
+import type { Citation, CitationRecord } from '../model';
 import type { Records } from '../records';
 import { findSiteByName } from '../sites';
 import { toMatchKey } from '../text';
 import type { CitationFormValues } from './citationForm';
+import { requireValue } from './fieldRules';
 
 /** The fields that the items of an inspection can share. The fields of one group are copied together. */
 export const SHARED_FIELD_GROUPS = {
@@ -19,7 +21,7 @@ export type SharedFieldGroup = keyof typeof SHARED_FIELD_GROUPS;
 
 type DeadlineFields = Pick<CitationFormValues, (typeof SHARED_FIELD_GROUPS.deadline)[number]>;
 
-const MAX_UNQUESTIONED_DELIVERY_DAYS = 2;
+const MAX_UNCONFIRMED_DELIVERY_DAY_COUNT = 2;
 
 function haveSameDeadlineFields(left: DeadlineFields, right: DeadlineFields): boolean {
   return SHARED_FIELD_GROUPS.deadline.every((field) => left[field] === right[field]);
@@ -39,23 +41,35 @@ export function listChangedInspectionGroups(
 }
 
 /**
- * Returns an item of the inspection that `values` would join, when that item's deadline rests on other dates or
- * another issuer. The citations in `ignoredIds` are not compared.
+ * Returns the items of the inspection that `values` would join, when its deadline rests on other dates or another
+ * issuer; otherwise none. The citations in `ignoredIds` are not compared.
  */
-export function findConflictingItem(
+export function listConflictingItems(
   records: Records,
   values: CitationFormValues,
   ignoredIds: readonly string[],
-): Citation | undefined {
+): CitationRecord[] {
   const site = findSiteByName(records.sites, values.siteName);
-  if (site === undefined || values.issuedOn === null) return undefined;
+  if (site === undefined || values.issuedOn === null) return [];
   const identity = { siteId: site.id, issuedOn: values.issuedOn, inspectionNo: values.inspectionNo || null };
   const items = listInspectionItems(records, identity).filter(
     ({ citation }) => !ignoredIds.includes(citation.id),
   );
-  if (items.length === 0) return undefined;
-  const earliest = getEarliestDeadlineCitation(items);
-  return haveSameDeadlineFields(values, earliest) ? undefined : earliest;
+  return items.length === 0 || haveSameDeadlineFields(values, getEarliestDeadlineCitation(items))
+    ? []
+    : items;
+}
+
+/** Returns the deadline that a citation saved from the validated `values` will have. */
+export function computeEnteredDeadline(values: CitationFormValues): IsoDate {
+  return (
+    values.contestDeadlineOverride ??
+    computeContestDeadline({
+      issuedOn: requireValue(values.issuedOn, 'issuedOn'),
+      receivedOn: requireValue(values.receivedOn, 'receivedOn'),
+      issuingAuthority: requireValue(values.issuingAuthority, 'issuingAuthority'),
+    })
+  );
 }
 
 /** A default received date long after the issue date may be too late, which would make the deadline too late. */
@@ -65,5 +79,5 @@ export function shouldConfirmReceivedDate({
   isReceivedOnConfirmed,
 }: CitationFormValues): boolean {
   if (isReceivedOnConfirmed || issuedOn === null || receivedOn === null) return false;
-  return countCalendarDays(issuedOn, receivedOn) > MAX_UNQUESTIONED_DELIVERY_DAYS;
+  return countCalendarDays(issuedOn, receivedOn) > MAX_UNCONFIRMED_DELIVERY_DAY_COUNT;
 }

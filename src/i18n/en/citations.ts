@@ -109,6 +109,8 @@ export const citations = {
     state: 'State',
     statePlaceholder: 'Choose the state',
     stateHint: 'Some states set their own deadline.',
+    stateAddedHint:
+      'Other citations at this site keep their federal deadline. Edit any that the state issued.',
     issuer: 'Who issued it?',
     federalIssuer: 'Federal OSHA',
     stateIssuer: '{{state}} state plan',
@@ -122,6 +124,7 @@ export const citations = {
     deadline: 'Contest deadline:',
     estimatedDeadline: 'Earliest possible date:',
     deadlinePassed: 'That date has passed.',
+    overrideIsLater: 'The state rule gives an earlier date, {{date}}. Check your paperwork.',
     deadlineNeedsIssuer: 'Choose who issued it to see the deadline.',
     deadlineNeedsDates: 'Enter the dates to see the deadline.',
     override: 'Deadline on your paperwork',
@@ -174,7 +177,8 @@ export const citations = {
     title: 'This inspection already has a deadline',
     message:
       'Its other items were received on {{receivedOn}} and are due on {{deadline}}. The details you entered here differ.',
-    adopt: 'Use the same deadline',
+    useForAll: 'Use {{date}} for all items',
+    useForItem: 'Use {{date}} for this item',
     keep: 'Keep what I entered',
   },
 } as const;

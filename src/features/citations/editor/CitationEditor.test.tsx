@@ -13,7 +13,14 @@ function listCitations(app: App) {
   return [...app.getRecords().citationRecords.values()].map(({ citation }) => citation);
 }
 
-function renderInState(stateCode: string) {
+async function chooseMinnesotaPlan() {
+  await press(/^State,/);
+  await typeText('Search', 'mn');
+  await press(/^Minnesota/, 'radio');
+  await press('Minnesota state plan');
+}
+
+function renderInState(stateCode: string | null) {
   return renderApp({ url: NEW_URL, records: buildRecords([], { sites: [buildSite({ stateCode })] }) });
 }
 
@@ -143,7 +150,86 @@ describe('leaving', () => {
   });
 });
 
+describe('a restored draft', () => {
+  test('is kept when starting over is cancelled', async () => {
+    const app = await renderApp({ url: NEW_URL });
+    await typeText('Objection', 'The anchors were in place');
+    await advanceTime(1000);
+    await app.relaunch(NEW_URL);
+
+    await press('Start over');
+    await press('Keep editing');
+
+    expect(screen.getByLabelText('Objection')).toHaveDisplayValue('The anchors were in place');
+  });
+
+  test('is cleared when starting over is confirmed', async () => {
+    const app = await renderApp({ url: NEW_URL });
+    await typeText('Objection', 'The anchors were in place');
+    await advanceTime(1000);
+    await app.relaunch(NEW_URL);
+
+    await press('Start over');
+    await press('Discard');
+
+    expect(screen.getByLabelText('Objection')).toHaveDisplayValue('');
+  });
+
+  test('of another item shows the error of a shared field', async () => {
+    const app = await renderInspection((id) => `${NEW_URL}?templateId=${id}`);
+    await press('Change inspection details');
+    await typeText('Site', '');
+    await advanceTime(1000);
+    await app.relaunch();
+    await press('Continue');
+
+    await press('Save');
+
+    expect(screen.getByText('Enter the site.')).toBeOnTheScreen();
+  });
+});
+
 describe('a site in a state with a plan', () => {
+  test('picking the same site again keeps the chosen state and issuer', async () => {
+    await renderInState(null);
+    await chooseMinnesotaPlan();
+
+    await press('Pick an existing site');
+    await press('Harbor St reroof', 'radio');
+
+    expect(screen.getByRole('button', { name: 'Minnesota state plan' })).toBeSelected();
+  });
+
+  test("typing through another site's name keeps the chosen state and issuer", async () => {
+    await renderInState('TX');
+    await typeText('Site', 'Harbor St reroof 2');
+    await chooseMinnesotaPlan();
+
+    await typeText('Site', 'Harbor St reroof ');
+    await typeText('Site', 'Harbor St reroof 3');
+
+    expect(screen.getByRole('button', { name: 'Minnesota state plan' })).toBeSelected();
+  });
+
+  test('adding the state to a site says that its saved citations stay federal', async () => {
+    const records = buildRecords([buildCitationRecord()], { sites: [buildSite({ stateCode: null })] });
+    await renderApp({ url: NEW_URL, records });
+
+    await chooseMinnesotaPlan();
+
+    expect(screen.getByText(/^Other citations at this site keep their federal deadline/)).toBeOnTheScreen();
+  });
+
+  test('an override later than the state rule shows both dates', async () => {
+    await renderInState('MN');
+    await fillCitation();
+    await press('Minnesota state plan');
+
+    await pickDate('Deadline on your paperwork', '2025-08-21');
+
+    expect(screen.getByText(/Aug 21, 2025.*earlier date, Sun, Jul 20, 2025/s)).toBeOnTheScreen();
+  });
+
   test('the issuer must be chosen once the state of a new site is picked', async () => {
     await renderApp({ url: NEW_URL });
     await fillCitation();
@@ -237,8 +323,21 @@ describe('an inspection with several items', () => {
     await typeText('Inspection number', '1760606');
 
     await press('Save');
-    await press('Use the same deadline');
+    await press('Use Tue, Jul 22 for this item');
 
     expect(listCitations(app)[2]).toMatchObject({ contestDeadline: '2025-07-22' });
+  });
+
+  test('a new citation with an earlier deadline can give it to the inspection that it joins', async () => {
+    const app = await renderInspection(() => NEW_URL);
+    await fillCitation({ receivedOn: '2025-06-27' });
+    await typeText('Inspection number', '1760606');
+
+    await press('Save');
+    await press('Use Mon, Jul 21 for all items');
+
+    expect(listCitations(app).map(({ contestDeadline }) => contestDeadline)).toEqual(
+      Array(3).fill('2025-07-21'),
+    );
   });
 });

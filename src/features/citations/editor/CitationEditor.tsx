@@ -113,7 +113,7 @@ export function CitationEditor({ target, route }: { target: EditorTarget; route:
       editor={editor}
       onSave={() => saveCitation(openDetail)}
     >
-      <PacketSection form={form} isInherited={target.mode === 'nextItem'} />
+      <PacketSection form={form} isCollapsed={target.mode === 'nextItem' && !editor.isDraftRestored} />
       <ItemSection form={form} isNew={isNew} precedingItems={isNew ? items : []} />
       <ResponseSection form={form} />
       {isNew && (

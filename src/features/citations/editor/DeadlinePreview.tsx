@@ -36,15 +36,19 @@ export function DeadlinePreview({ form }: CitationFormProps): ReactElement {
     );
   }
 
-  const deadline = override ?? computeContestDeadline({ issuedOn, receivedOn, issuingAuthority });
+  const computedDeadline = computeContestDeadline({ issuedOn, receivedOn, issuingAuthority });
+  const deadline = override ?? computedDeadline;
+  const isOverrideLater = deadline > computedDeadline;
   const isEstimated = issuingAuthority !== FEDERAL && override === null;
-  const tone = deadline < today ? 'warning' : 'success';
+  const tone = deadline < today || isOverrideLater ? 'warning' : 'success';
   return (
     <Notice tone={tone} icon={CalendarCheck}>
       {t(isEstimated ? 'citations.editor.estimatedDeadline' : 'citations.editor.deadline')}{' '}
       <AppText variant="label" color={tones[tone].foreground}>
         {formatFullDate(deadline)}
       </AppText>
+      {isOverrideLater &&
+        `\n${t('citations.editor.overrideIsLater', { date: formatFullDate(computedDeadline) })}`}
       {deadline < today && `\n${t('citations.editor.deadlinePassed')}`}
     </Notice>
   );

@@ -7,9 +7,9 @@ import { DateField } from '../../../components/form/DateField';
 import { FieldRow, FormSection } from '../../../components/form/FormSection';
 import { SwitchField } from '../../../components/form/SwitchField';
 import { TextField } from '../../../components/form/TextField';
-import { normalizePrintedNumber } from '../../../domain/forms/citationForm';
 import { proposeItemNumber } from '../../../domain/inspection';
 import { type CitationRecord, CLASSIFICATIONS, MAX_LENGTHS } from '../../../domain/model';
+import { normalizePrintedNumber } from '../../../domain/text';
 import type { CitationFormProps } from './citationFormTypes';
 import { StandardSectionField } from './StandardSectionField';
 

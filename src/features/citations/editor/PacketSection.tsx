@@ -92,13 +92,13 @@ function PacketFields({ form }: CitationFormProps): ReactElement {
   );
 }
 
-/** The fields that the items of an inspection share. For a further item they start as a one-line summary. */
+/** The fields that the items of an inspection share. With `isCollapsed` they start as a one-line summary. */
 export function PacketSection({
   form,
-  isInherited,
-}: CitationFormProps & { isInherited: boolean }): ReactElement {
+  isCollapsed,
+}: CitationFormProps & { isCollapsed: boolean }): ReactElement {
   const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(!isInherited);
+  const [isExpanded, setIsExpanded] = useState(!isCollapsed);
   const { errors } = useFormState({ control: form.control, name: ['issuedOn', 'receivedOn'] });
   if (isExpanded || errors.issuedOn || errors.receivedOn) return <PacketFields form={form} />;
 

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -9,7 +9,7 @@ import { PickerField, STATE_OPTIONS } from '../../../components/form/PickerField
 import { TextField } from '../../../components/form/TextField';
 import { OptionSheet } from '../../../components/OptionSheet';
 import { RoundButton } from '../../../components/RoundButton';
-import { getDefaultIssuer } from '../../../domain/forms/citationForm';
+import { type CitationFormValues, getDefaultIssuer } from '../../../domain/forms/citationForm';
 import { MAX_LENGTHS } from '../../../domain/model';
 import { isFeatureAllowed } from '../../../domain/planLimits';
 import { findSiteByName } from '../../../domain/sites';
@@ -17,12 +17,17 @@ import { findStateName, findStatePlan } from '../../../domain/statePlans';
 import { useEntitlement, useRecords } from '../../../hooks/useAppState';
 import type { CitationFormProps } from './citationFormTypes';
 
-function IssuerField({ form }: CitationFormProps): ReactElement | null {
+type Jurisdiction = Pick<
+  CitationFormValues,
+  'siteStateCode' | 'issuingAuthority' | 'contestDeadlineOverride'
+>;
+
+function IssuerField({
+  form,
+  stateCode,
+}: CitationFormProps & { stateCode: string | null }): ReactElement | null {
   const { t } = useTranslation();
-  const [stateCode, issuer] = useWatch({
-    control: form.control,
-    name: ['siteStateCode', 'issuingAuthority'],
-  });
+  const issuer = useWatch({ control: form.control, name: 'issuingAuthority' });
   const plan = findStatePlan(issuer) ?? findStatePlan(stateCode);
   if (plan === undefined) return null;
   return (
@@ -43,12 +48,20 @@ export function SiteFields({ form }: CitationFormProps): ReactElement {
   const entitlement = useEntitlement();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { control } = form;
-  const [id, siteName] = useWatch({ control, name: ['id', 'siteName'] });
+  const [id, siteName, siteStateCode] = useWatch({ control, name: ['id', 'siteName', 'siteStateCode'] });
+  /** What was entered for a new site, kept while its partly typed name equals the name of an existing site. */
+  const newSiteJurisdiction = useRef<Jurisdiction>(null);
   const site = findSiteByName(records.sites, siteName);
   const needsPro =
     site === undefined &&
     siteName.trim() !== '' &&
     !isFeatureAllowed('sites', { entitlement, records, movedCitationIds: [id] });
+  const isPlanAddedToOtherCitations =
+    site?.stateCode === null &&
+    getDefaultIssuer(siteStateCode) === null &&
+    [...records.citationRecords.values()].some(
+      ({ citation }) => citation.siteId === site.id && citation.id !== id,
+    );
 
   function resetIssuer(stateCode: string | null): void {
     form.setValue('issuingAuthority', getDefaultIssuer(stateCode), {
@@ -57,16 +70,29 @@ export function SiteFields({ form }: CitationFormProps): ReactElement {
     form.setValue('contestDeadlineOverride', null);
   }
 
-  function adoptSiteState(name: string): void {
-    const matchedSite = findSiteByName(records.sites, name);
-    if (matchedSite === undefined || matchedSite.stateCode === form.getValues('siteStateCode')) return;
-    form.setValue('siteStateCode', matchedSite.stateCode);
-    resetIssuer(matchedSite.stateCode);
+  function restoreNewSiteJurisdiction(): void {
+    const jurisdiction = newSiteJurisdiction.current;
+    if (jurisdiction === null) return;
+    newSiteJurisdiction.current = null;
+    form.setValue('siteStateCode', jurisdiction.siteStateCode);
+    form.setValue('issuingAuthority', jurisdiction.issuingAuthority);
+    form.setValue('contestDeadlineOverride', jurisdiction.contestDeadlineOverride);
+  }
+
+  function updateJurisdiction(name: string): void {
+    const nextSite = findSiteByName(records.sites, name);
+    if (nextSite === site) return;
+    if (nextSite === undefined) return restoreNewSiteJurisdiction();
+    if (site === undefined) newSiteJurisdiction.current = { ...form.getValues() };
+    if (nextSite.stateCode === siteStateCode) return;
+    form.setValue('siteStateCode', nextSite.stateCode);
+    resetIssuer(nextSite.stateCode);
   }
 
   function selectSite(name: string): void {
     form.setValue('siteName', name, { shouldValidate: true });
-    adoptSiteState(name);
+    updateJurisdiction(name);
+    newSiteJurisdiction.current = null;
   }
 
   function openSheet(): void {
@@ -85,7 +111,7 @@ export function SiteFields({ form }: CitationFormProps): ReactElement {
         maxLength={MAX_LENGTHS.siteName}
         autoCapitalize="words"
         autoCorrect={false}
-        onTextChange={adoptSiteState}
+        onTextChange={updateJurisdiction}
         onNext={() => form.setFocus('inspectionNo')}
         accessory={
           records.sites.length > 0 && (
@@ -105,12 +131,14 @@ export function SiteFields({ form }: CitationFormProps): ReactElement {
           name="siteStateCode"
           label={t('citations.editor.state')}
           placeholder={t('citations.editor.statePlaceholder')}
-          hint={t('citations.editor.stateHint')}
+          hint={t(
+            isPlanAddedToOtherCitations ? 'citations.editor.stateAddedHint' : 'citations.editor.stateHint',
+          )}
           options={STATE_OPTIONS}
           onValueChange={resetIssuer}
         />
       )}
-      <IssuerField form={form} />
+      <IssuerField form={form} stateCode={site?.stateCode ?? siteStateCode} />
       {isSheetOpen && (
         <OptionSheet
           title={t('citations.editor.site')}

@@ -5,13 +5,18 @@ import { formatWeekdayDate } from '../../../domain/dateFormat';
 import type { CitationFormValues } from '../../../domain/forms/citationForm';
 import { requireValue } from '../../../domain/forms/fieldRules';
 import {
-  findConflictingItem,
+  computeEnteredDeadline,
   listChangedInspectionGroups,
+  listConflictingItems,
   type SharedFieldGroup,
   shouldConfirmReceivedDate,
 } from '../../../domain/forms/sharedFields';
+import { getEarliestDeadlineCitation } from '../../../domain/inspection';
 import { useRecords, useToday } from '../../../hooks/useAppState';
 import { useFeedback } from '../../../hooks/useFeedback';
+import type { DialogChoice } from '../../../state/dialogStore';
+
+type ConflictResolution = Pick<CitationSave, 'values' | 'joinedIds'>;
 
 interface QuestionContext {
   initialValues: CitationFormValues;
@@ -34,29 +39,44 @@ export function useSaveQuestions(
   const { askChoice, askConfirmation } = useFeedback();
   const records = useRecords();
   const today = useToday();
-  const count = siblingIds.length + 1;
+  const itemCount = siblingIds.length + 1;
 
-  async function resolveConflict(values: CitationFormValues): Promise<CitationFormValues | null> {
-    const conflict = findConflictingItem(records, values, [values.id, ...siblingIds]);
-    if (conflict === undefined) return values;
-    const { receivedOn, issuingAuthority, contestDeadlineOverride, contestDeadline } = conflict;
-    const adoptedValues = {
-      ...values,
+  /** The primary choice is always the earlier of the two deadlines. */
+  async function resolveConflict(values: CitationFormValues): Promise<ConflictResolution | null> {
+    const items = listConflictingItems(records, values, [values.id, ...siblingIds]);
+    if (items.length === 0) return { values };
+    const { receivedOn, issuingAuthority, contestDeadlineOverride, contestDeadline } =
+      getEarliestDeadlineCitation(items);
+    const enteredDeadline = computeEnteredDeadline(values);
+    const isEnteredEarlier = enteredDeadline < contestDeadline;
+    const adoptedFields = {
       receivedOn,
       issuingAuthority,
       contestDeadlineOverride,
       isReceivedOnConfirmed: true,
     };
+    const choices: DialogChoice<ConflictResolution>[] = [
+      {
+        value: { values: { ...values, ...adoptedFields } },
+        label: t('citations.confirmConflict.useForItem', { date: formatWeekdayDate(contestDeadline, today) }),
+        variant: isEnteredEarlier ? 'outline' : 'primary',
+      },
+      { value: { values }, label: t('citations.confirmConflict.keep'), variant: 'outline' },
+    ];
+    if (isEnteredEarlier) {
+      choices.unshift({
+        value: { values, joinedIds: items.map(({ citation }) => citation.id) },
+        label: t('citations.confirmConflict.useForAll', { date: formatWeekdayDate(enteredDeadline, today) }),
+        variant: 'primary',
+      });
+    }
     return askChoice({
       title: t('citations.confirmConflict.title'),
       message: t('citations.confirmConflict.message', {
         receivedOn: formatWeekdayDate(receivedOn, today),
         deadline: formatWeekdayDate(contestDeadline, today),
       }),
-      choices: [
-        { value: adoptedValues, label: t('citations.confirmConflict.adopt'), variant: 'primary' },
-        { value: values, label: t('citations.confirmConflict.keep'), variant: 'outline' },
-      ],
+      choices,
       cancelLabel: t('common.cancel'),
     });
   }
@@ -96,8 +116,9 @@ export function useSaveQuestions(
   }
 
   return async (enteredValues) => {
-    const values = await resolveConflict(enteredValues);
-    if (values === null) return null;
+    const resolution = await resolveConflict(enteredValues);
+    if (resolution === null) return null;
+    const { values } = resolution;
     if (!(await confirmReceivedDate(values))) {
       onReceivedDateRejected();
       return null;
@@ -105,16 +126,21 @@ export function useSaveQuestions(
 
     const inspectionGroups = await askSharedGroups(
       listChangedInspectionGroups(values, initialValues),
-      t('citations.confirmShared.title', { count }),
+      t('citations.confirmShared.title', { count: itemCount }),
       t('citations.confirmShared.detailsMessage'),
     );
     if (inspectionGroups === null) return null;
 
     const statusGroups = await askSharedGroups(
       !isNew && values.contestStatus !== initialValues.contestStatus ? ['status'] : [],
-      t('citations.confirmShared.statusTitle', { count, status: t(`contestStatus.${values.contestStatus}`) }),
+      t('citations.confirmShared.statusTitle', {
+        count: itemCount,
+        status: t(`contestStatus.${values.contestStatus}`),
+      }),
       t('citations.confirmShared.statusMessage'),
     );
-    return statusGroups && { values, siblingIds, sharedGroups: [...inspectionGroups, ...statusGroups] };
+    return (
+      statusGroups && { ...resolution, siblingIds, sharedGroups: [...inspectionGroups, ...statusGroups] }
+    );
   };
 }
