@@ -11,7 +11,7 @@ export function readClock(clock: Clock): ClockReading {
   return { wallTime: clock.getNow().getTime(), monotonicTime: clock.getMonotonicTime() };
 }
 
-/** Compares both clocks: the monotonic one stops while the device sleeps, and the wall clock can be set back. */
+/** The monotonic clock decides. A wall clock that was set back or shows a longer absence also locks. */
 export function hasLockTimedOut(start: ClockReading, end: ClockReading): boolean {
   const wallDelta = end.wallTime - start.wallTime;
   const monotonicDelta = end.monotonicTime - start.monotonicTime;
