@@ -16,10 +16,18 @@ interface NoticeProps {
   tone?: Tone;
   icon?: LucideIcon;
   action?: LinkAction;
+  secondaryAction?: LinkAction;
 }
 
 /** A tinted banner. */
-export function Notice({ children, title, tone = 'info', icon, action }: NoticeProps): ReactElement {
+export function Notice({
+  children,
+  title,
+  tone = 'info',
+  icon,
+  action,
+  secondaryAction,
+}: NoticeProps): ReactElement {
   const { background, foreground } = usePalette().tones[tone];
   const Icon = icon ?? (tone === 'warning' || tone === 'danger' ? TriangleAlert : Info);
   return (
@@ -37,6 +45,7 @@ export function Notice({ children, title, tone = 'info', icon, action }: NoticeP
         {action && (
           <View style={styles.action}>
             <TextLink {...action} color={foreground} />
+            {secondaryAction && <TextLink {...secondaryAction} color={foreground} />}
           </View>
         )}
       </View>
@@ -47,5 +56,11 @@ export function Notice({ children, title, tone = 'info', icon, action }: NoticeP
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: 10, padding: spacing.md, borderRadius: radius.input },
   text: { flex: 1, gap: 2 },
-  action: { alignItems: 'flex-start', marginTop: -spacing.sm, marginBottom: -spacing.md },
+  action: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xxl,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
+  },
 });

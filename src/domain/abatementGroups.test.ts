@@ -1,4 +1,4 @@
-import { buildAbatement, buildCitationRecord, buildRecords } from '../../tests/support/builders';
+import { buildAbatement, buildCitationRecord, buildRecords } from '../../dev/builders';
 import { createGroupClassifier, findNextAbatementDate, groupAbatements } from './abatementGroups';
 import type { Abatement } from './model';
 import type { AbatementWithRecord } from './records';

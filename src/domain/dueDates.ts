@@ -1,6 +1,6 @@
 import { getCertificationDueDate } from './abatement';
 import { getAnswerDueDate, isAnswerOutstanding, isAppointment } from './caseEvents';
-import { isContestPending } from './countdown';
+import { isContestPending, isDeadlineEstimated } from './countdown';
 import { compareDates, type IsoDate } from './isoDate';
 import type { CaseEvent, Citation, CitationRecord } from './model';
 import type { Records } from './records';
@@ -85,6 +85,14 @@ export function findPastDueDate(dueDates: readonly DueDate[], today: IsoDate): D
         date < today && (kind === 'abatement' || kind === 'certification' || kind === 'answer'),
     ),
   );
+}
+
+/** Returns the latest estimated contest deadline. After that date the real window may still be open. */
+export function findLatestEstimatedDeadline(dueDates: readonly DueDate[]): DueDate | undefined {
+  return dueDates
+    .filter(({ kind, citation }) => kind === 'contest' && isDeadlineEstimated(citation))
+    .sort((left, right) => compareDates(left.date, right.date))
+    .at(-1);
 }
 
 /** Returns the route of the screen that shows `dueDate`. */

@@ -164,7 +164,7 @@ export const citationRecordSchema = z.object({
 export const draftSchema = z.object({
   /** The editor's route, which identifies the draft and reopens it. */
   route: z.string(),
-  kind: z.enum(['citation', 'abatement', 'event', 'outcome', 'profile', 'letter_details']),
+  kind: z.enum(['citation', 'abatement', 'event', 'outcome', 'site', 'profile', 'letter_details']),
   /** The citation that must exist for the editor to open, if any. */
   citationId: id.nullable(),
   values: z.record(z.string(), z.unknown()),

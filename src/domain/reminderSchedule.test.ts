@@ -1,4 +1,4 @@
-import { buildCaseEvent, buildCitationRecord, buildRecords } from '../../tests/support/builders';
+import { buildCaseEvent, buildCitationRecord, buildRecords } from '../../dev/builders';
 import { t } from '../i18n';
 import { addCalendarDays, toLocalInstant, toLocalIsoDate } from './isoDate';
 import { type Abatement, type CaseEvent, DEFAULT_SETTINGS, type Settings } from './model';

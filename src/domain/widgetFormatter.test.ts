@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { buildCitationRecord } from '../../tests/support/builders';
+import { buildCitationRecord } from '../../dev/builders';
 import { t } from '../i18n';
 import { getCountdown } from './countdown';
 import { addCalendarDays } from './isoDate';

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { type Countdown, getCountdown, getUrgency } from './countdown';
 import { formatShortDate, formatWeekdayDate } from './dateFormat';
 import type { IsoDate } from './isoDate';
+import { memoize, memoizeTranslation } from './memoize';
 import type { Citation } from './model';
 import { countDaysRemaining } from './workingDays';
 
@@ -13,23 +14,6 @@ export interface WidgetFormatter {
   formatWeekdayDate: typeof formatWeekdayDate;
   /** Equals `getCountdown` for a pending contest, from the formatter's `startDate` to the deadline. */
   getOpenCountdown: typeof getCountdown;
-}
-
-function memoize<Arguments extends unknown[], Result>(
-  compute: (...args: Arguments) => Result,
-  getKey: (...args: Arguments) => string,
-): (...args: Arguments) => Result {
-  const resultsByKey = new Map<string, Result>();
-  return (...args) => {
-    const key = getKey(...args);
-    const result = resultsByKey.get(key) ?? compute(...args);
-    resultsByKey.set(key, result);
-    return result;
-  };
-}
-
-function getTranslationKey(...args: unknown[]): string {
-  return JSON.stringify(args);
 }
 
 /** A formatted date depends on `today` only through its year. */
@@ -57,7 +41,7 @@ export function createWidgetFormatter(startDate: IsoDate, t: TFunction): WidgetF
   }
 
   return {
-    t: memoize(t, getTranslationKey) as TFunction,
+    t: memoizeTranslation(t),
     formatShortDate: memoize(formatShortDate, getDateKey),
     formatWeekdayDate: memoize(formatWeekdayDate, getDateKey),
     getOpenCountdown,

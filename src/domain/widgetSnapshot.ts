@@ -1,7 +1,12 @@
 import type { TFunction } from 'i18next';
 
-import { isDeadlineEstimated } from './countdown';
-import { type DueDate, findEarliestDueDate, findNextDueDate, listDueDates } from './dueDates';
+import {
+  type DueDate,
+  findEarliestDueDate,
+  findLatestEstimatedDeadline,
+  findNextDueDate,
+  listDueDates,
+} from './dueDates';
 import { addCalendarDays, compareDates, type IsoDate } from './isoDate';
 import type { Entitlement } from './model';
 import type { Records } from './records';
@@ -50,16 +55,16 @@ function createDueDateSelector(records: Records, startDate: IsoDate): (day: IsoD
   const others = dueDates.filter(({ kind }) => kind !== 'contest' && kind !== 'abatement');
   const upcomingLists = [contests, abatements, others].map((list) => listFirstPerDate(list, startDate));
   // These stay outstanding after their date, unlike an appointment or a known contest deadline.
-  const earliestOutstanding = [
-    abatements,
-    others.filter(({ kind }) => kind === 'certification' || kind === 'answer'),
-    contests.filter(({ citation }) => isDeadlineEstimated(citation)),
-  ].map(findEarliestDueDate);
+  const outstanding = [
+    findEarliestDueDate(abatements),
+    findEarliestDueDate(others.filter(({ kind }) => kind === 'certification' || kind === 'answer')),
+    findLatestEstimatedDeadline(contests),
+  ];
 
   return (day) => {
     const upcoming = upcomingLists.map((list) => list.find(({ date }) => date >= day));
     const [contest, abatement, other] = upcoming;
-    const [overdueAbatement, overdueFiling, possiblyClosedContest] = earliestOutstanding.map((dueDate) =>
+    const [overdueAbatement, overdueFiling, possiblyClosedContest] = outstanding.map((dueDate) =>
       dueDate !== undefined && dueDate.date < day ? dueDate : undefined,
     );
     const next = findNextDueDate(

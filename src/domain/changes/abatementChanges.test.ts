@@ -5,7 +5,7 @@ import {
   buildPhoto,
   buildRecords,
   createTestId,
-} from '../../../tests/support/builders';
+} from '../../../dev/builders';
 import type { Abatement, Citation } from '../model';
 import { removeDuplicateAbatements } from '../recordRepair';
 import { applyOperations, findAbatement, getCitationRecord, type Records } from '../records';

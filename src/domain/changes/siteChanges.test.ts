@@ -4,7 +4,7 @@ import {
   buildRecords,
   buildSite,
   createTestId,
-} from '../../../tests/support/builders';
+} from '../../../dev/builders';
 import { type SiteFormValues, toSiteFormValues } from '../forms/siteForm';
 import type { CitationRecord, Site } from '../model';
 import { applyOperations } from '../records';
@@ -66,4 +66,15 @@ test('refuses to delete a site that has citations', () => {
   expect(() => buildSiteDeletion(buildRecords([buildCitationRecord()]), TEXAS_SITE.id)).toThrow(
     'has 1 citations',
   );
+});
+
+test('clears the forum address when the state changes', () => {
+  const site = buildSite({ stateCode: 'CA', forumAddress: '2520 Venture Oaks Way' });
+
+  const { operations } = saveSite(site, buildCitationRecord(), {
+    stateCode: 'UT',
+    issuingAuthority: 'federal',
+  });
+
+  expect(operations).toMatchObject([{ type: 'putSites', sites: [{ forumAddress: '' }] }]);
 });

@@ -37,9 +37,11 @@ export function buildSiteSave(
 ): RecordOperation[] {
   const { issuingAuthority: chosenAuthority, ...siteFields } = values;
   const site = getSite(records, siteId);
+  // The forum belongs to the previous state's plan.
+  const forumAddress = values.stateCode === site.stateCode ? site.forumAddress : '';
   const siteUpdate: RecordOperation = {
     type: 'putSites',
-    sites: upsertById(records.sites, { ...site, ...siteFields }),
+    sites: upsertById(records.sites, { ...site, ...siteFields, forumAddress }),
   };
   if (values.stateCode === site.stateCode) return [siteUpdate];
 

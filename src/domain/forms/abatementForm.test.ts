@@ -1,4 +1,4 @@
-import { buildCitationRecord, buildRecords, createTestId } from '../../../tests/support/builders';
+import { buildCitationRecord, buildRecords, createTestId } from '../../../dev/builders';
 import { t } from '../../i18n';
 import {
   type AbatementFormValues,

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import type { FakeServices } from '../../../dev/fakeServices';
 import { createSamplePhotoUri } from '../../../dev/samplePhotos';
-import { buildCitationRecord, buildRecords, buildSite } from '../../../tests/support/builders';
+import { buildCitationRecord, buildRecords, buildSite } from '../../../dev/builders';
 import { readHtmlText } from '../../../tests/support/documentText';
 import { advanceTime, press, renderApp, typeText } from '../../../tests/support/renderApp';
 import type { CitationRecord } from '../../domain/model';

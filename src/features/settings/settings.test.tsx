@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
 import appConfig from '../../../app.json';
-import { buildCitationRecord, buildRecords, buildSite, createTestId } from '../../../tests/support/builders';
+import { buildCitationRecord, buildRecords, buildSite, createTestId } from '../../../dev/builders';
 import { advanceTime, press, renderApp, typeText } from '../../../tests/support/renderApp';
 import { RECONCILE_DELAY_MS } from '../../state/reminders';
 

@@ -39,9 +39,11 @@ export const citations = {
       abatement: "You have an abatement that isn't saved yet.",
       event: "You have an event that isn't saved yet.",
       outcome: "You have an outcome that isn't saved yet.",
+      site: "You have site details that aren't saved yet.",
       profile: "You have business details that aren't saved yet.",
       letter_details: "You have letter details that aren't saved yet.",
     },
+    discardDraftMessage: 'What you typed will be deleted.',
     continueDraft: 'Continue',
   },
   confirmDelete: {
@@ -108,7 +110,7 @@ export const citations = {
     secondSiteHint: 'A second site is part of CiteClock Pro.',
     state: 'State',
     statePlaceholder: 'Choose the state',
-    stateHint: 'Some states set their own deadline.',
+    stateHint: 'Some states set an earlier deadline. Without a state, the federal one is used.',
     stateAddedHint:
       'Other citations at this site keep their federal deadline. Edit any that the state issued.',
     issuer: 'Who issued it?',

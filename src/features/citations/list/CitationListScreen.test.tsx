@@ -75,6 +75,29 @@ test('the top card shows the next date of any kind after the window closes', asy
   expect(screen.getByRole('button', { name: 'Abatement due, Fri, Jul 25, 2 days left' })).toBeOnTheScreen();
 });
 
+test('the top card says that the window may be closed after an estimated deadline', async () => {
+  await renderApp({
+    today: '2025-07-21',
+    records: buildRecords([buildCitationRecord({ issuingAuthority: 'MN' })]),
+  });
+
+  expect(
+    screen.getByRole('button', { name: /^Contest deadline, Sun, Jul 20, Contest window may be closed/ }),
+  ).toBeOnTheScreen();
+});
+
+test('a draft can be discarded from its notice', async () => {
+  const app = await renderApp({ url: '/citation/new' });
+  await typeText('Site', 'Main shop');
+  await advanceTime(1000);
+  await app.relaunch();
+
+  await press('Discard');
+  await press('Discard');
+
+  expect(screen.queryByText("You have a citation that isn't saved yet.")).toBeNull();
+});
+
 test('the Edit accessibility action opens the editor', async () => {
   const app = await renderApp({ records });
 

@@ -14,6 +14,7 @@ import { formatDayCount, getUrgency } from '../../../domain/countdown';
 import { formatWeekdayDate } from '../../../domain/dateFormat';
 import {
   type DueDate,
+  findLatestEstimatedDeadline,
   findNextDueDate,
   findPastDueDate,
   getDueDateRoute,
@@ -26,11 +27,10 @@ import type { Records } from '../../../domain/records';
 const SEGMENT_COUNT = 15;
 
 function buildContent({ kind, date, citation }: DueDate, today: IsoDate, t: TFunction): CountdownCardContent {
-  if (kind === 'contest')
-    return {
-      ...buildContestCardContent(citation, today, t),
-      caption: t('citations.list.nextContestDeadline'),
-    };
+  if (kind === 'contest') {
+    const content = buildContestCardContent(citation, today, t);
+    return date < today ? content : { ...content, caption: t('citations.list.nextContestDeadline') };
+  }
   const dayCount = countCalendarDays(today, date);
   return {
     caption: t(`dueDateKind.${kind}`),
@@ -43,12 +43,16 @@ function buildContent({ kind, date, citation }: DueDate, today: IsoDate, t: TFun
   };
 }
 
-/** The nearest open contest deadline; else the next date of any kind; else the oldest duty that is past due. */
+/** Shows the first that exists: an open contest deadline, another date, a past-due duty, a passed estimate. */
 export function NextDateCard({ records, today }: { records: Records; today: IsoDate }): ReactElement {
   const { t } = useTranslation();
   const dueDate = useMemo(() => {
     const dueDates = listDueDates(records);
-    return findNextDueDate(dueDates, today) ?? findPastDueDate(dueDates, today);
+    return (
+      findNextDueDate(dueDates, today) ??
+      findPastDueDate(dueDates, today) ??
+      findLatestEstimatedDeadline(dueDates)
+    );
   }, [records, today]);
 
   if (dueDate === undefined) {

@@ -1,4 +1,4 @@
-import { buildCitationRecord } from '../../../../tests/support/builders';
+import { buildCitationRecord } from '../../../../dev/builders';
 import type { LetterType } from '../../../documents/letters/letterInput';
 import type { Abatement, Citation } from '../../../domain/model';
 import { t } from '../../../i18n';

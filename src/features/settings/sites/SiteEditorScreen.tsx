@@ -30,9 +30,11 @@ function SiteEditor({ site }: { site: Site }): ReactElement {
   const records = useRecords();
   const citationCount = countSiteCitations(records, site.id);
   const otherSites = records.sites.filter(({ id }) => id !== site.id);
+  const route = `/settings/sites/${site.id}`;
   const editor = useEditor({
     schema: createSiteFormSchema(otherSites, t),
     initialValues: toSiteFormValues(site),
+    draft: { route, kind: 'site', citationId: null },
   });
   const { control, setValue } = editor.form;
 
@@ -49,7 +51,7 @@ function SiteEditor({ site }: { site: Site }): ReactElement {
   function saveSite(): void {
     editor.submit((values) => ({
       write: () =>
-        persistence.commitChange((latest, context) => buildSiteSave(latest, site.id, values, context)),
+        persistence.commitChange((latest, context) => buildSiteSave(latest, site.id, values, context), route),
       exit: () => exitWithToast(t('common.saved')),
     }));
   }
@@ -63,7 +65,7 @@ function SiteEditor({ site }: { site: Site }): ReactElement {
     });
     if (!isConfirmed) return;
     await editor.submitDeletion({
-      write: () => persistence.commitChange((latest) => buildSiteDeletion(latest, site.id)),
+      write: () => persistence.commitChange((latest) => buildSiteDeletion(latest, site.id), route),
       exit: () => exitWithToast(t('settings.sites.deleted')),
     });
   }
