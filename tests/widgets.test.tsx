@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { addCalendarDays, toLocalInstant } from '../src/domain/isoDate';
 import { getWidgetEntry } from '../src/domain/widgetSnapshot';
 import { WRITE_DELAY_MS } from '../src/state/widgets';
-import { buildCaseEvent, buildCitationRecord, buildRecords } from './support/builders';
+import { buildCaseEvent, buildCitationRecord, buildRecords } from '../dev/builders';
 import { TEST_TODAY } from './support/coreState';
 import { advanceTime, press, renderApp } from './support/renderApp';
 

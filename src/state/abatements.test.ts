@@ -4,7 +4,7 @@ import {
   buildPhoto,
   buildRecords,
   createTestId,
-} from '../../tests/support/builders';
+} from '../../dev/builders';
 import { loadCoreState } from '../../tests/support/coreState';
 import type { Entitlement } from '../domain/model';
 import { ProRequiredError } from '../domain/planLimits';

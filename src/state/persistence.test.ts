@@ -1,6 +1,6 @@
 import { createFakeCoreServices, type FakeCoreServices } from '../../dev/coreServices.fake';
 import { seedStorage } from '../../dev/seedStorage';
-import { buildCaseEvent, buildCitationRecord, buildRecords, SITE_ID } from '../../tests/support/builders';
+import { buildCaseEvent, buildCitationRecord, buildRecords, SITE_ID } from '../../dev/builders';
 import { type CitationRecord, DEFAULT_SETTINGS, type Draft, type Settings } from '../domain/model';
 import { EMPTY_RECORDS, type RecordOperation, type Records } from '../domain/records';
 import { getCitationKey, getDraftKey, SCHEMA_KEY, SITES_KEY } from '../storage/keys';

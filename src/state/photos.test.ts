@@ -1,6 +1,6 @@
 import type { FakeCoreServices } from '../../dev/coreServices.fake';
 import { createFakePhotoCapture } from '../../dev/photoCapture.fake';
-import { buildCitationRecord, buildRecords } from '../../tests/support/builders';
+import { buildCitationRecord, buildRecords } from '../../dev/builders';
 import { loadCoreState } from '../../tests/support/coreState';
 import type { Entitlement } from '../domain/model';
 import type { PhotoOwner, PhotoSource } from '../domain/photos';

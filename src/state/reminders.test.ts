@@ -1,7 +1,7 @@
 import { createFakeCoreServices, type FakeCoreServices } from '../../dev/coreServices.fake';
 import { createFakeNotifications, type FakeNotifications } from '../../dev/notifications.fake';
 import { seedStorage } from '../../dev/seedStorage';
-import { buildCaseEvent, buildCitationRecord, buildRecords } from '../../tests/support/builders';
+import { buildCaseEvent, buildCitationRecord, buildRecords } from '../../dev/builders';
 import { type SeedOptions, TEST_TODAY } from '../../tests/support/coreState';
 import { addCalendarDays, toLocalInstant, toLocalIsoDate } from '../domain/isoDate';
 import type { CitationRecord } from '../domain/model';

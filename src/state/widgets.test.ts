@@ -2,7 +2,7 @@ import { createFakeBilling } from '../../dev/billing.fake';
 import { createFakeCoreServices } from '../../dev/coreServices.fake';
 import { seedStorage } from '../../dev/seedStorage';
 import { createFakeWidgets } from '../../dev/widgets.fake';
-import { buildCitationRecord, buildRecords } from '../../tests/support/builders';
+import { buildCitationRecord, buildRecords } from '../../dev/builders';
 import { TEST_TODAY } from '../../tests/support/coreState';
 import { buildEntitlementCache } from '../domain/entitlement';
 import { addCalendarDays, toLocalInstant } from '../domain/isoDate';

@@ -1,5 +1,5 @@
 import type { FakeCoreServices } from '../../dev/coreServices.fake';
-import { buildCaseEvent, buildCitationRecord, buildRecords } from '../../tests/support/builders';
+import { buildCaseEvent, buildCitationRecord, buildRecords } from '../../dev/builders';
 import { buildEdit, createSeededServices, openRepository } from '../../tests/support/repository';
 import { encodeValue } from './encoding';
 import { UnsupportedFormatError } from './errors';

@@ -1,5 +1,5 @@
 import { createFakeCoreServices } from '../../dev/coreServices.fake';
-import { buildCaseEvent, buildCitationRecord, buildRecords } from '../../tests/support/builders';
+import { buildCaseEvent, buildCitationRecord, buildRecords } from '../../dev/builders';
 import { buildEdit, createSeededServices, openRepository } from '../../tests/support/repository';
 import { DEFAULT_SETTINGS } from '../domain/model';
 import { EMPTY_RECORDS } from '../domain/records';

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import type { Abatement, Citation } from '../../src/domain/model';
-import { buildCitationRecord, buildRecords, createTestId } from '../support/builders';
+import { buildCitationRecord, buildRecords, createTestId } from '../../dev/builders';
 import { advanceTime, pickDate, press, renderApp, typeText } from '../support/renderApp';
 
 const GROUP_TITLE = /^(Overdue|Due soon|Open|Done)$/;

@@ -1,5 +1,5 @@
 import { createSamplePhotoUri } from '../../dev/samplePhotos';
-import { buildCitationRecord, buildRecords, createTestId } from '../support/builders';
+import { buildCitationRecord, buildRecords, createTestId } from '../../dev/builders';
 import { readHtmlText, readPageLines, sortByOccurrence } from '../support/documentText';
 import { press, renderApp } from '../support/renderApp';
 

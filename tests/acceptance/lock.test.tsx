@@ -6,7 +6,7 @@ import type { FakeAuthentication } from '../../dev/authentication.fake';
 import { DATE_INPUT_LABEL } from '../../dev/datePicker.fake';
 import type { FakeServices } from '../../dev/fakeServices';
 import { SETTINGS_KEY } from '../../src/storage/keys';
-import { buildCitationRecord, buildRecords } from '../support/builders';
+import { buildCitationRecord, buildRecords } from '../../dev/builders';
 import { advanceTime, press, renderApp, typeText } from '../support/renderApp';
 
 const TWO_MINUTES_MS = 120_000;

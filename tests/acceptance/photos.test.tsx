@@ -4,7 +4,7 @@ import type { FakeServices } from '../../dev/fakeServices';
 import { createSamplePhotoUri } from '../../dev/samplePhotos';
 import type { Photo } from '../../src/domain/model';
 import { getCitationRecord } from '../../src/domain/records';
-import { buildCitationRecord, buildRecords, createTestId } from '../support/builders';
+import { buildCitationRecord, buildRecords, createTestId } from '../../dev/builders';
 import { advanceTime, press, renderApp, typeText } from '../support/renderApp';
 
 type App = Awaited<ReturnType<typeof renderApp>>;

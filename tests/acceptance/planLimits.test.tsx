@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { buildCitationRecord, buildRecords, buildSite, createTestId } from '../support/builders';
+import { buildCitationRecord, buildRecords, buildSite, createTestId } from '../../dev/builders';
 import { TEST_TODAY } from '../support/coreState';
 import { advanceTime, pickDate, press, renderApp, typeText } from '../support/renderApp';
 

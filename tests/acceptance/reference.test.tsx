@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { buildRecords, buildSite, createTestId } from '../support/builders';
+import { buildRecords, buildSite, createTestId } from '../../dev/builders';
 import { press, renderApp, typeText } from '../support/renderApp';
 
 const FREE_ALTERNATIVES = [

@@ -5,7 +5,7 @@ import type { FakeServices } from '../../dev/fakeServices';
 import { toLocalIsoDate } from '../../src/domain/isoDate';
 import { formatReminderId } from '../../src/domain/reminderId';
 import { RECONCILE_DELAY_MS } from '../../src/state/reminders';
-import { buildCaseEvent, buildCitationRecord, buildRecords } from '../support/builders';
+import { buildCaseEvent, buildCitationRecord, buildRecords } from '../../dev/builders';
 import { advanceTime, pickDate, press, renderApp, typeText } from '../support/renderApp';
 
 const GRANTED = { isGranted: true, canAskAgain: true };

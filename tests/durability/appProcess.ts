@@ -15,7 +15,7 @@ import { type CoreState, createCoreState } from '../../src/state/coreState';
 import type { Persistence } from '../../src/state/persistence';
 import { createPhotoState } from '../../src/state/photos';
 import { createReminderState } from '../../src/state/reminders';
-import { createTestId } from '../support/builders';
+import { createTestId } from '../../dev/builders';
 import { TEST_TODAY } from '../support/coreState';
 import { FaultInjector } from './faults';
 import { createDisk, type Disk, openDisk } from './simulatedDisk';

@@ -3,7 +3,7 @@ import { addCalendarDays, MILLISECONDS_PER_DAY, toLocalIsoDate } from '../../src
 import { type Abatement, CASE_EVENT_TYPES, type CitationRecord, OUTCOMES } from '../../src/domain/model';
 import { listOwnedPhotos } from '../../src/domain/photos';
 import { getSite } from '../../src/domain/records';
-import { buildAbatement, createTestId } from '../support/builders';
+import { buildAbatement, createTestId } from '../../dev/builders';
 import type { AppProcess } from './appProcess';
 
 const SITE_NAMES = ['Main shop', 'Harbor St reroof', 'Depot'];

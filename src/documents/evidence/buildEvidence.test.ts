@@ -1,10 +1,5 @@
 import { buildSampleInspection, SAMPLE_PROFILE } from '../../../dev/sampleDocuments';
-import {
-  buildCaseEvent,
-  buildCitationRecord,
-  buildSite,
-  createTestId,
-} from '../../../tests/support/builders';
+import { buildCaseEvent, buildCitationRecord, buildSite, createTestId } from '../../../dev/builders';
 import { readDocumentText, sortByOccurrence } from '../../../tests/support/documentText';
 import { toLocalInstant } from '../../domain/isoDate';
 import type { CaseEvent, CitationRecord } from '../../domain/model';

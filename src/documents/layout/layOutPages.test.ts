@@ -5,7 +5,7 @@ import {
   buildSampleInspection,
   buildSampleLetter,
 } from '../../../dev/sampleDocuments';
-import { buildCitationRecord } from '../../../tests/support/builders';
+import { buildCitationRecord } from '../../../dev/builders';
 import { t } from '../../i18n';
 import type { DocumentContent } from '../content';
 import { PAPER_DIMENSIONS, PAPER_SIZES, type PaperSize } from '../paperSize';

@@ -1,5 +1,5 @@
 import { buildSampleInspection, buildSampleLetter, SAMPLE_PROFILE } from '../../../dev/sampleDocuments';
-import { buildCitationRecord, buildSite } from '../../../tests/support/builders';
+import { buildCitationRecord, buildSite } from '../../../dev/builders';
 import { readDocumentText } from '../../../tests/support/documentText';
 import { type Citation, DEFAULT_SETTINGS } from '../../domain/model';
 import { countFillInMarkers, listPhotos } from '../content';

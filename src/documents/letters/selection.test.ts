@@ -1,4 +1,4 @@
-import { buildCitationRecord } from '../../../tests/support/builders';
+import { buildCitationRecord } from '../../../dev/builders';
 import type { CitationRecord } from '../../domain/model';
 import type { LetterType } from './letterInput';
 import { DEFAULT_SELECTION, listCandidates, toggleGround, toggleItem } from './selection';
