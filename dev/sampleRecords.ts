@@ -163,6 +163,7 @@ export function buildStateRecords(today: IsoDate): Records {
     buildCitationRecord({
       ...buildPacket(yardSite.id, addCalendarDays(today, -23)),
       id: SAMPLE_IDS.hazardCitation,
+      inspectionNo: '1802211',
       issuingAuthority: 'CA',
       standardSection: '8 CCR 3395(i)',
     }),

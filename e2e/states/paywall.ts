@@ -54,7 +54,7 @@ export const states: ScreenState[] = [
   {
     name: 'paywall-cancelled',
     url: PAYWALL_URL,
-    prepare: pressWithBilling(TRIAL_BUTTON, { mode: 'cancel' }, 'Cancelled'),
+    prepare: pressWithBilling(TRIAL_BUTTON, { mode: 'cancel' }, 'Canceled'),
   },
   {
     name: 'paywall-pending',

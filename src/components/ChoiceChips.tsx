@@ -93,7 +93,6 @@ const useStyles = createStyleHook((palette) => ({
   scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
   scrolled: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   chip: {
-    maxWidth: '100%',
     borderRadius: radius.full,
     borderColor: palette.border,
     backgroundColor: palette.surface,

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { useStore } from 'zustand';
 
@@ -17,16 +17,20 @@ interface AppDialogProps {
   children: ReactNode;
 }
 
+/** Applied in points: on iOS a percentage would refer to a wrapper that is as tall as its content. */
+const MAX_HEIGHT_FRACTION = 0.8;
+
 /** Open while mounted. For a plain question use `useFeedback` instead. */
 export function AppDialog({ title, message, onDismiss, children }: AppDialogProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
+  const { height } = useWindowDimensions();
   return (
     <Portal>
       <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          style={styles.scroller}
+          style={[styles.scroller, { maxHeight: height * MAX_HEIGHT_FRACTION }]}
           contentContainerStyle={styles.content}
         >
           <AppText role="heading" variant="heading">
@@ -56,7 +60,6 @@ export function DialogOutlet(): ReactElement | null {
 
 const useStyles = createStyleHook((palette) => ({
   dialog: {
-    maxHeight: '90%',
     marginHorizontal: spacing.xxl,
     borderRadius: radius.panel,
     borderWidth: 1,

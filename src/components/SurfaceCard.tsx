@@ -20,7 +20,7 @@ export function SurfaceCard({ children, contentStyle }: SurfaceCardProps): React
   );
 }
 
-export function RowDivider(): ReactElement {
+function RowDivider(): ReactElement {
   return <View style={useStyles().divider} />;
 }
 

@@ -3,7 +3,7 @@ import type { Entitlement, Settings } from './model';
 const HOUR_MS = 60 * 60 * 1000;
 
 /** How long after the last successful check a cached `pro` entitlement is honored. */
-export const ENTITLEMENT_CACHE_TTL_MS = 7 * 24 * HOUR_MS;
+const ENTITLEMENT_CACHE_TTL_MS = 7 * 24 * HOUR_MS;
 
 /** The largest backward clock change that counts as a correction. It covers a manual daylight saving change. */
 export const CLOCK_TOLERANCE_MS = 2 * HOUR_MS;

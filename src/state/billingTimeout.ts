@@ -1,7 +1,7 @@
 import type { CoreServices } from '../services/coreServices';
 import type { LifecycleStatus } from '../services/lifecycle';
 
-export const BILLING_TIMEOUT_MS = 15_000;
+const BILLING_TIMEOUT_MS = 15_000;
 
 export type BillingFailure = 'unreachable' | 'timed_out';
 

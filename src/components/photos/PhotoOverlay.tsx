@@ -1,13 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { navy, spacing, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { AppText } from '../AppText';
+import { Overlay } from '../Overlay';
 import { RoundButton } from '../RoundButton';
 
 interface PhotoOverlayProps {
@@ -28,39 +27,29 @@ export function PhotoOverlay({
   children,
 }: PhotoOverlayProps): ReactElement {
   const { top } = useSafeAreaInsets();
-  const { t } = useTranslation();
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel={t('common.dismiss')}
-        style={styles.wrapper}
-        contentContainerStyle={styles.container}
-      >
-        <StatusBar style="light" />
-        <View style={[styles.titleBar, { marginTop: top }]}>
-          <RoundButton variant="onNavy" icon={X} label={closeLabel} onPress={onClose} />
-          <AppText
-            role="heading"
-            variant="cardTitle"
-            color={navy.text}
-            maxFontSizeMultiplier={1.3}
-            style={styles.title}
-          >
-            {title}
-          </AppText>
-          <View style={styles.action}>{action}</View>
-        </View>
-        {children}
-      </Modal>
-    </Portal>
+    <Overlay onClose={onClose} style={styles.container}>
+      <StatusBar style="light" />
+      <View style={[styles.titleBar, { marginTop: top }]}>
+        <RoundButton variant="onNavy" icon={X} label={closeLabel} onPress={onClose} />
+        <AppText
+          role="heading"
+          variant="cardTitle"
+          color={navy.text}
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        <View style={styles.action}>{action}</View>
+      </View>
+      {children}
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  wrapper: { marginTop: 0, marginBottom: 0 },
-  container: { flex: 1, backgroundColor: navy.gradientStart },
+  container: { backgroundColor: navy.gradientStart },
   titleBar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -178,7 +178,7 @@ describe('purchase', () => {
 
   test.each([
     ['refuse', "The purchase didn't go through"],
-    ['cancel', 'Cancelled'],
+    ['cancel', 'Canceled'],
     ['pending', 'Waiting for approval or payment'],
     ['unreachable', "Can't reach the store"],
   ] as const)('stays open with a message in mode %s', async (mode, expectedText) => {

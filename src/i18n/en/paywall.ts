@@ -70,7 +70,7 @@ export const paywall = {
       title: "The purchase didn't go through",
       message: 'Check the payment method on your {{store}} account and try again.',
     },
-    cancelled: { title: 'Cancelled', message: "You haven't been charged." },
+    cancelled: { title: 'Canceled', message: "You haven't been charged." },
     pending: {
       title: 'Waiting for approval or payment',
       message: 'Pro turns on once the store confirms it. You can close this and keep working.',
