@@ -197,7 +197,7 @@ describe('purchase', () => {
     await press(TRIAL_BUTTON);
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      "Cancelled. You haven't been charged.",
+      "Canceled. You haven't been charged.",
     );
   });
 
