@@ -27,7 +27,7 @@ export const states: ScreenState[] = [
     name: 'reference-all-results',
     url: '/reference',
     async prepare(page) {
-      await searchFor(page, 'posting');
+      await searchFor(page, 'fall protection');
       await tap(page, /^Show all/);
     },
   },
