@@ -1,10 +1,11 @@
-import { useState } from 'react';
-import type {
-  LayoutChangeEvent,
-  NativeScrollEvent,
-  NativeSyntheticEvent,
-  ScrollView,
-  View,
+import { useEffect, useState } from 'react';
+import {
+  Keyboard,
+  type LayoutChangeEvent,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollView,
+  type View,
 } from 'react-native';
 
 const FIELD_MARGIN = 16;
@@ -14,7 +15,11 @@ interface Bounds {
   bottom: number;
 }
 
-/** Scrolls a form's fields into view. `FormScreen` connects the scroll view, and `FieldFrame` registers each field. */
+/**
+ * Scrolls a form's fields into view. `FormScreen` connects the scroll view, and `FieldFrame` registers each field.
+ * On a phone an input stays focused while the user scrolls away and presses other controls, so only the keyboard
+ * and the growth of that input scroll back to it.
+ */
 export interface FieldScroller {
   setScrollView: (scrollView: ScrollView | null) => void;
   setContentView: (view: View | null) => void;
@@ -22,8 +27,9 @@ export interface FieldScroller {
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   /** Keeps the focused field visible when the keyboard shrinks the scroll view. */
   handleLayout: (event: LayoutChangeEvent) => void;
+  /** Keeps the focused field visible when it grows. */
+  handleFieldLayout: (fieldName: string, event: LayoutChangeEvent) => void;
   setFocusedField: (fieldName: string | null) => void;
-  /** Scrolls the focused field into view, for example after it has grown. */
   revealFocusedField: () => void;
   /** Scrolls to the topmost of `fieldNames`. */
   revealFirstField: (fieldNames: readonly string[]) => void;
@@ -31,6 +37,7 @@ export interface FieldScroller {
 
 function createFieldScroller(): FieldScroller {
   const fieldViews = new Map<string, View | null>();
+  const fieldHeights = new Map<string, number>();
   let scrollView: ScrollView | null = null;
   let contentView: View | null = null;
   let focusedField: string | null = null;
@@ -58,6 +65,8 @@ function createFieldScroller(): FieldScroller {
   }
 
   async function revealFirstField(fieldNames: readonly string[]): Promise<void> {
+    // An error message that enlarges the focused field must not undo this scroll.
+    focusedField = null;
     const tops = (await Promise.all(fieldNames.map(measureField))).flatMap((bounds) => bounds?.top ?? []);
     if (tops.length > 0) scrollView?.scrollTo({ y: Math.min(...tops) });
   }
@@ -76,8 +85,16 @@ function createFieldScroller(): FieldScroller {
       scrollOffset = event.nativeEvent.contentOffset.y;
     },
     handleLayout(event) {
-      viewportHeight = event.nativeEvent.layout.height;
-      void revealFocusedField();
+      const { height } = event.nativeEvent.layout;
+      const hasShrunk = height < viewportHeight;
+      viewportHeight = height;
+      if (hasShrunk) void revealFocusedField();
+    },
+    handleFieldLayout(fieldName, event) {
+      const { height } = event.nativeEvent.layout;
+      const hasGrown = height > (fieldHeights.get(fieldName) ?? 0);
+      fieldHeights.set(fieldName, height);
+      if (hasGrown && fieldName === focusedField) void revealFocusedField();
     },
     setFocusedField(fieldName) {
       focusedField = fieldName;
@@ -89,5 +106,11 @@ function createFieldScroller(): FieldScroller {
 }
 
 export function useFieldScroller(): FieldScroller {
-  return useState(createFieldScroller)[0];
+  const [scroller] = useState(createFieldScroller);
+  // iOS animates the shrinking of the scroll view and clamps an earlier `scrollTo` to the larger viewport.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', scroller.revealFocusedField);
+    return () => subscription.remove();
+  }, [scroller]);
+  return scroller;
 }

@@ -51,7 +51,7 @@ export function FieldFrame({
   return (
     <View
       ref={(view) => scroller?.setFieldView(name, view)}
-      onLayout={scroller?.revealFocusedField}
+      onLayout={(event) => scroller?.handleFieldLayout(name, event)}
       collapsable={false}
       style={styles.frame}
     >
