@@ -18,11 +18,14 @@ export interface Option {
   detail?: string;
 }
 
-interface OptionSheetProps {
-  title: string;
+interface OptionListProps {
   options: readonly Option[];
   selectedValue: string | null;
   onSelect: (value: string) => void;
+}
+
+interface OptionSheetProps extends OptionListProps {
+  title: string;
   onClose: () => void;
 }
 
@@ -39,27 +42,19 @@ function filterOptions(options: readonly Option[], query: string): readonly Opti
   return [...matches.filter(isExact), ...matches.filter((option) => !isExact(option))];
 }
 
-/** A virtualized single-choice list in a bottom sheet, with a search field when it is long. */
-export function OptionSheet({
-  title,
-  options,
-  selectedValue,
-  onSelect,
-  onClose,
-}: OptionSheetProps): ReactElement {
+/**
+ * Holds the query inside the sheet's portal. State from outside arrives one commit late, and the native input
+ * would be reset to the previous text on each key.
+ */
+function OptionList({ options, selectedValue, onSelect }: OptionListProps): ReactElement {
   const palette = usePalette();
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const isSearchable = options.length >= MIN_SEARCHABLE_COUNT;
   const matches = filterOptions(options, query);
 
-  function selectOption(value: string): void {
-    onClose();
-    onSelect(value);
-  }
-
   return (
-    <BottomSheet title={title} onClose={onClose}>
+    <>
       {isSearchable && <SearchField label={t('common.search')} value={query} onChangeText={setQuery} />}
       <FlatList
         data={matches}
@@ -79,11 +74,31 @@ export function OptionSheet({
               title={item.label}
               subtitle={item.detail}
               trailing={item.value === selectedValue && <Check size={20} color={palette.primary} />}
-              onPress={() => selectOption(item.value)}
+              onPress={() => onSelect(item.value)}
             />
           </GroupedCell>
         )}
       />
+    </>
+  );
+}
+
+/** A virtualized single-choice list in a bottom sheet, with a search field when it is long. */
+export function OptionSheet({
+  title,
+  options,
+  selectedValue,
+  onSelect,
+  onClose,
+}: OptionSheetProps): ReactElement {
+  function selectOption(value: string): void {
+    onClose();
+    onSelect(value);
+  }
+
+  return (
+    <BottomSheet title={title} onClose={onClose}>
+      <OptionList options={options} selectedValue={selectedValue} onSelect={selectOption} />
     </BottomSheet>
   );
 }
