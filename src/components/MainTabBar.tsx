@@ -58,7 +58,8 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps): Re
             onPress={() => navigation.navigate(routeName)}
             style={styles.tab}
           >
-            <View style={[styles.icon, isSelected && styles.selectedIcon]}>
+            {/* Android creates a flattened view from its changed props only, which would drop the radius. */}
+            <View collapsable={false} style={[styles.icon, isSelected && styles.selectedIcon]}>
               <Icon size={22} color={color} />
             </View>
             <AppText
