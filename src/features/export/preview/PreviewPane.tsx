@@ -61,7 +61,12 @@ export function PreviewPane({ content, documentExport, emptyPanel }: PreviewPane
   if (preview === null) {
     return (
       <View style={styles.blankPage}>
-        <ActivityIndicator size="large" color={palette.primary} aria-label={t('exportPreview.preparing')} />
+        <ActivityIndicator
+          size="large"
+          color={palette.primary}
+          accessible
+          accessibilityLabel={t('exportPreview.preparing')}
+        />
       </View>
     );
   }
