@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useMemo } from 'react';
 import { PaperProvider } from 'react-native-paper';
@@ -8,6 +8,7 @@ import { LaunchGate } from '../src/components/LaunchGate';
 import { ToastOutlet } from '../src/components/ToastOutlet';
 import { LockGate } from '../src/features/lock/LockGate';
 import { useReminderNavigation } from '../src/hooks/useReminderNavigation';
+import { buildNavigationTheme } from '../src/theme/navigationTheme';
 import { usePalette } from '../src/theme/palette';
 import { buildPaperTheme } from '../src/theme/paperTheme';
 
@@ -17,10 +18,13 @@ export const unstable_settings = { anchor: '(tabs)' };
 function RootNavigator(): ReactElement {
   const palette = usePalette();
   const paperTheme = useMemo(() => buildPaperTheme(palette), [palette]);
+  const navigationTheme = useMemo(() => buildNavigationTheme(palette), [palette]);
   useReminderNavigation();
   return (
     <PaperProvider theme={paperTheme}>
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.background } }} />
+      <ThemeProvider value={navigationTheme}>
+        <Stack screenOptions={{ headerShown: false }} />
+      </ThemeProvider>
       <DialogOutlet />
       <ToastOutlet />
     </PaperProvider>
