@@ -5,6 +5,7 @@ import { PaperProvider } from 'react-native-paper';
 
 import { DialogOutlet } from '../src/components/DialogOutlet';
 import { LaunchGate } from '../src/components/LaunchGate';
+import { NavigatorFrame } from '../src/components/NavigatorFrame';
 import { ToastOutlet } from '../src/components/ToastOutlet';
 import { LockGate } from '../src/features/lock/LockGate';
 import { useReminderNavigation } from '../src/hooks/useReminderNavigation';
@@ -23,7 +24,9 @@ function RootNavigator(): ReactElement {
   return (
     <PaperProvider theme={paperTheme}>
       <ThemeProvider value={navigationTheme}>
-        <Stack screenOptions={{ headerShown: false }} />
+        <NavigatorFrame>
+          <Stack screenOptions={{ headerShown: false }} />
+        </NavigatorFrame>
       </ThemeProvider>
       <DialogOutlet />
       <ToastOutlet />

@@ -63,7 +63,12 @@ export function Button(props: ButtonProps): ReactElement {
       ) : (
         Icon && <Icon size={18} color={content} />
       )}
-      <AppText variant={isCompact ? 'bodyStrong' : 'cardTitle'} color={content} style={styles.label}>
+      <AppText
+        variant={isCompact ? 'bodyStrong' : 'cardTitle'}
+        color={content}
+        maxFontSizeMultiplier={isCompact ? 1.3 : 1.6}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

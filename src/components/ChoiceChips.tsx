@@ -94,7 +94,7 @@ const useStyles = createStyleHook((palette) => ({
   scrolled: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   chip: {
     borderRadius: radius.full,
-    borderColor: palette.border,
+    borderColor: palette.chipBorder,
     backgroundColor: palette.surface,
   },
   selectedChip: { borderColor: palette.primary, backgroundColor: palette.primary },

@@ -26,6 +26,9 @@ export interface CountdownCardContent {
   icon?: LucideIcon;
 }
 
+/** Keeps the day with its month when the date wraps. */
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Extends the text's touch target over the ring and the padding. */
 const HIT_SLOP = { top: spacing.xxxl, bottom: spacing.xxxl, left: spacing.xl, right: 128 };
 
@@ -63,7 +66,7 @@ export function CountdownCard({
         {caption}
       </AppText>
       <AppText variant="display" color={navy.text} maxFontSizeMultiplier={1.4}>
-        {title}
+        {title.replace(/ (?=\d)/, NO_BREAK_SPACE)}
       </AppText>
       {lines.map((line, index) => (
         <AppText

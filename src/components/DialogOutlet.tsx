@@ -4,6 +4,7 @@ import { Dialog, Portal } from 'react-native-paper';
 import { useStore } from 'zustand';
 
 import { useAppState } from '../hooks/useAppState';
+import { useCoveredNavigator } from '../hooks/useCoveredNavigator';
 import { createStyleHook, usePalette } from '../theme/palette';
 import { radius, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -25,6 +26,7 @@ export function AppDialog({ title, message, onDismiss, children }: AppDialogProp
   const styles = useStyles();
   const palette = usePalette();
   const { height } = useWindowDimensions();
+  useCoveredNavigator();
   return (
     <Portal>
       <Dialog visible onDismiss={onDismiss} style={styles.dialog}>

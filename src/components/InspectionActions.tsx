@@ -4,11 +4,15 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { useProGate } from '../hooks/useProGate';
 import { ActionBar } from './ActionBar';
 import { Button } from './Button';
 import { ListRow } from './ListRow';
+
+/** On a narrower screen the two buttons fit in one row only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 375;
 
 export function ExportActionBar({
   citationId,
@@ -19,11 +23,12 @@ export function ExportActionBar({
 }): ReactElement {
   const { t } = useTranslation();
   const { runWithPro } = useProGate();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   return (
     <ActionBar>
       <Button
         variant="outline"
-        icon={FileText}
+        icon={hasIcons ? FileText : undefined}
         label={t('inspection.evidencePdf')}
         onPress={() =>
           runWithPro('evidence', () =>
@@ -32,7 +37,7 @@ export function ExportActionBar({
         }
       />
       <Button
-        icon={Mail}
+        icon={hasIcons ? Mail : undefined}
         label={t('inspection.letterDraft')}
         onPress={() => runWithPro('letter', () => router.navigate(`/export/letter?citationId=${citationId}`))}
       />

@@ -36,7 +36,11 @@ export function ListRow(props: ListRowProps): ReactElement {
     <>
       {icon && <RowIcon icon={icon} tone={isDestructive ? 'danger' : tone} />}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={isDestructive ? palette.tones.danger.foreground : undefined}>
+        <AppText
+          variant="bodyStrong"
+          maxFontSizeMultiplier={1.8}
+          color={isDestructive ? palette.tones.danger.foreground : undefined}
+        >
           {title}
         </AppText>
         {subtitle !== undefined && <AppText variant="secondary">{subtitle}</AppText>}

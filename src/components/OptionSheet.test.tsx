@@ -1,18 +1,21 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { PaperProvider } from 'react-native-paper';
 
-import { i18n } from '../i18n';
+import { createFakeCoreServices } from '../../dev/coreServices.fake';
+import { createFakeServices } from '../../dev/fakeServices';
+import { createAppState } from '../state/appState';
+import { AppProviders } from './AppProviders';
 import { STATE_OPTIONS } from './form/PickerField';
 import { OptionSheet } from './OptionSheet';
 
 test('the search input has the typed text in the first commit after a key', () => {
   jest.useFakeTimers();
+  const appState = createAppState(createFakeServices(createFakeCoreServices()));
   const handleCommit = jest.fn();
   render(
     <Profiler id="sheet" onRender={handleCommit}>
-      <I18nextProvider i18n={i18n}>
+      <AppProviders appState={appState}>
         <PaperProvider>
           <OptionSheet
             title="State"
@@ -22,7 +25,7 @@ test('the search input has the typed text in the first commit after a key', () =
             onClose={jest.fn()}
           />
         </PaperProvider>
-      </I18nextProvider>
+      </AppProviders>
     </Profiler>,
   );
   const input = screen.getByLabelText('Search');

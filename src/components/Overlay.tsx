@@ -2,6 +2,8 @@ import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 're
 import { BackHandler, Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { useCoveredNavigator } from '../hooks/useCoveredNavigator';
+
 interface OverlayProps {
   /** Called by Android's Back and by the screen reader's escape gesture. */
   onClose: () => void;
@@ -14,6 +16,7 @@ interface OverlayProps {
  * content in a layer that does not grow, so a child with `flex: 1` has no height.
  */
 export function Overlay({ onClose, style, children }: OverlayProps): ReactElement {
+  useCoveredNavigator();
   const handleBackPress = useEffectEvent(() => {
     onClose();
     return true;

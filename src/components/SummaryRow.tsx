@@ -30,7 +30,9 @@ export function SummaryRow({ figures }: { figures: readonly SummaryFigure[] }): 
           >
             {value}
           </AppText>
-          <AppText variant="caption">{label}</AppText>
+          <AppText variant="caption" maxFontSizeMultiplier={1.4}>
+            {label}
+          </AppText>
         </View>
       ))}
     </SurfaceCard>

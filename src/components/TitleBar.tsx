@@ -42,7 +42,7 @@ export function StackTitleBar({
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
-      <View style={styles.side}>
+      <View style={[styles.side, exit === 'close' && styles.wideSide]}>
         <RoundButton icon={exit === 'back' ? ArrowLeft : X} label={t(`common.${exit}`)} onPress={goBack} />
       </View>
       <AppText
@@ -69,6 +69,8 @@ const styles = StyleSheet.create({
   },
   tabTitle: { flex: 1 },
   stackTitle: { flex: 1, textAlign: 'center' },
-  side: { minWidth: 72, flexDirection: 'row', gap: spacing.sm },
+  /** Balances the Save button of an editor, so that the title is centred. */
+  wideSide: { minWidth: 72 },
+  side: { minWidth: TOUCH_TARGET_SIZE, flexDirection: 'row', gap: spacing.sm },
   trailing: { justifyContent: 'flex-end' },
 });

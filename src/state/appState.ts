@@ -19,6 +19,8 @@ export interface AppState extends CoreState {
   dialogStore: DialogStore;
   /** The site that the Citations tab shows, or null for all sites. */
   filterStore: StoreApi<{ siteId: string | null }>;
+  /** The number of sheets, viewers and dialogs that are open. */
+  overlayStore: StoreApi<{ openCount: number }>;
   /** What the user was doing when the Paywall opened. */
   paywallStore: StoreApi<{ resume?: () => void }>;
   abatements: AbatementActions;
@@ -49,6 +51,7 @@ export function createAppState(services: Services): AppState {
     services,
     dialogStore: createDialogStore(),
     filterStore: createStore<{ siteId: string | null }>(() => ({ siteId: null })),
+    overlayStore: createStore(() => ({ openCount: 0 })),
     paywallStore: createStore(() => ({})),
     abatements: createAbatementActions(core, dependencies),
     billing,

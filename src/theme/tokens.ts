@@ -12,6 +12,7 @@ export interface Palette {
   text: string;
   textSecondary: string;
   inputBorder: string;
+  chipBorder: string;
   primary: string;
   onPrimary: string;
   scrim: string;
@@ -25,6 +26,7 @@ export const lightPalette: Palette = {
   text: '#0F172A',
   textSecondary: '#526077',
   inputBorder: '#7C8AA0',
+  chipBorder: '#D0D8E4',
   primary: '#0F7B4F',
   onPrimary: '#FFFFFF',
   scrim: '#0A162880',
@@ -45,6 +47,7 @@ export const darkPalette: Palette = {
   text: '#EEF2F8',
   textSecondary: '#A3B0C4',
   inputBorder: '#66768F',
+  chipBorder: '#3F506B',
   primary: '#43C98D',
   onPrimary: '#04261A',
   scrim: '#000000A6',

@@ -99,9 +99,8 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
           outlineStyle={styles.outline}
           style={[styles.input, !keyboardProps.multiline && { height }]}
           contentStyle={[
-            styles.content,
             keyboardProps.multiline && styles.multiline,
-            Boolean(accessory) && styles.inset,
+            { paddingLeft: spacing.md, paddingRight: accessory ? TOUCH_TARGET_SIZE : spacing.md },
           ]}
           {...keyboardProps}
         />
@@ -115,7 +114,6 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
 const useStyles = createStyleHook((palette) => ({
   input: { fontSize: typography.body.fontSize, backgroundColor: palette.surface },
   outline: { borderRadius: radius.input },
-  content: { paddingLeft: spacing.md, paddingRight: spacing.md },
   multiline: {
     minHeight: 96,
     maxHeight: 168,
@@ -123,7 +121,6 @@ const useStyles = createStyleHook((palette) => ({
     paddingBottom: spacing.md,
     lineHeight: 21,
   },
-  inset: { paddingRight: TOUCH_TARGET_SIZE },
   accessory: {
     position: 'absolute',
     top: 0,

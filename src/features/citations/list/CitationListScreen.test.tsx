@@ -115,6 +115,14 @@ test('the Delete accessibility action deletes after confirmation', async () => {
   expect(listCardSections()).toEqual(['1926.1053(b)(1)', '1910.1200(e)(1)']);
 });
 
+test('a dialog hides the list from screen readers', async () => {
+  await renderApp({ records });
+
+  await runAccessibilityAction('Delete');
+
+  expect(screen.queryByRole('heading', { name: 'Citations' })).toBeNull();
+});
+
 test('reports an unreadable record beside the others', async () => {
   await renderApp({
     records,
