@@ -6,6 +6,7 @@ import { PaperProvider } from 'react-native-paper';
 import { DialogOutlet } from '../src/components/DialogOutlet';
 import { LaunchGate } from '../src/components/LaunchGate';
 import { NavigatorFrame } from '../src/components/NavigatorFrame';
+import { OpeningScreen } from '../src/components/OpeningScreen';
 import { ToastOutlet } from '../src/components/ToastOutlet';
 import { LockGate } from '../src/features/lock/LockGate';
 import { useReminderNavigation } from '../src/hooks/useReminderNavigation';
@@ -25,7 +26,12 @@ function RootNavigator(): ReactElement {
     <PaperProvider theme={paperTheme}>
       <ThemeProvider value={navigationTheme}>
         <NavigatorFrame>
-          <Stack screenOptions={{ headerShown: false }} />
+          <Stack
+            screenOptions={{ headerShown: false }}
+            screenLayout={({ route, children }) =>
+              route.name === '(tabs)' ? children : <OpeningScreen>{children}</OpeningScreen>
+            }
+          />
         </NavigatorFrame>
       </ThemeProvider>
       <DialogOutlet />
