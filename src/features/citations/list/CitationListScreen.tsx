@@ -8,7 +8,6 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Deferred } from '../../../components/Deferred';
-import { PlaceholderList } from '../../../components/PlaceholderCards';
 import { RoundButton } from '../../../components/RoundButton';
 import { Screen, ScrollScreen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
@@ -57,7 +56,8 @@ function SearchableList({ records, addButton }: { records: Records; addButton: R
           />
         </View>
       )}
-      <Deferred fallback={<PlaceholderList />}>
+      {/* No fallback: at launch the deadline must not wait behind the work that follows the load. */}
+      <Deferred>
         <CitationList records={records} query={query} siteId={siteId} onShowAll={showAll} />
       </Deferred>
     </Screen>
