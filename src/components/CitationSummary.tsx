@@ -4,7 +4,7 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getCountdown, isDeadlineEstimated } from '../domain/countdown';
+import { getCountdown, isDeadlineEstimated, isFinalContestStatus } from '../domain/countdown';
 import { formatCurrency } from '../domain/currency';
 import { formatShortDate } from '../domain/dateFormat';
 import { formatItemNumbers } from '../domain/inspection';
@@ -47,7 +47,7 @@ function listStatusTags({ citation, contestSentOn, today }: SummaryInput, t: TFu
       tone: 'info',
       icon: Send,
     });
-  } else if (citation.contestStatus === 'filed' || citation.contestStatus === 'not_contesting') {
+  } else if (isFinalContestStatus(citation.contestStatus)) {
     tags.push({ label: t(`contestStatus.${citation.contestStatus}`) });
   }
   const finalCents = getFinalPenaltyCents(citation);

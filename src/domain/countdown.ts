@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { FEDERAL, getContestRule, getContestStartDate } from './contestDeadline';
 import { type IsoDate, toDayNumber } from './isoDate';
-import type { Citation } from './model';
+import type { Citation, ContestStatus } from './model';
 import { countDaysRemaining, type DayUnit, isCountedDay } from './workingDays';
 
 export type Urgency = 'normal' | 'soon' | 'critical' | 'inactive';
@@ -23,9 +23,14 @@ export function isDeadlineEstimated(citation: Citation): boolean {
   return citation.issuingAuthority !== FEDERAL && citation.contestDeadlineOverride === null;
 }
 
+/** Returns whether `status` is a final decision, which ends the countdown's urgency and its reminders. */
+export function isFinalContestStatus(status: ContestStatus): boolean {
+  return status === 'filed' || status === 'not_contesting';
+}
+
 /** Returns whether the user still has to act on the contest deadline, regardless of the date. */
 export function isContestPending({ contestStatus, outcome }: Citation): boolean {
-  return contestStatus !== 'filed' && contestStatus !== 'not_contesting' && outcome !== 'withdrawn';
+  return !isFinalContestStatus(contestStatus) && outcome !== 'withdrawn';
 }
 
 export function isDeadlineOpen(citation: Citation, today: IsoDate): boolean {

@@ -6,7 +6,7 @@ import type { ReferenceArticle } from '../../domain/reference';
 import { getStandardGroup } from '../../domain/referenceGroups';
 import { joinDetails } from '../../domain/text';
 import { getArticleTile } from './iconTiles';
-import { openArticle } from './navigation';
+import { openArticle } from '../../hooks/navigation';
 
 interface ArticleRowProps extends Partial<ListRowProps> {
   article: ReferenceArticle;

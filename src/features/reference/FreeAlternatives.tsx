@@ -7,7 +7,7 @@ import { SITE_PLANS_ARTICLE_ID } from '../../domain/reference';
 import { listArticles, listSitePlans } from '../../domain/referenceGroups';
 import { useRecordState } from '../../hooks/useAppState';
 import { ArticleRow } from './ArticleRow';
-import { openArticle } from './navigation';
+import { openArticle } from '../../hooks/navigation';
 
 export function FreeAlternatives(): ReactElement {
   const { t } = useTranslation();

@@ -17,7 +17,7 @@ import { spacing } from '../../theme/tokens';
 import { ArticleRow } from './ArticleRow';
 import { FreeAlternatives } from './FreeAlternatives';
 import { CATEGORY_TILES } from './iconTiles';
-import { openCategory } from './navigation';
+import { openCategory } from '../../hooks/navigation';
 import { NoResults } from './NoResults';
 
 /** Few enough that the free alternatives stay on screen below the results. */

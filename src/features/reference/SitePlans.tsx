@@ -9,7 +9,7 @@ import { listSitePlans } from '../../domain/referenceGroups';
 import { useRecordState } from '../../hooks/useAppState';
 import { ArticleRow } from './ArticleRow';
 import { CATEGORY_TILES } from './iconTiles';
-import { openCategory } from './navigation';
+import { openCategory } from '../../hooks/navigation';
 
 /** The plans of the states that the user's sites are in. */
 export function SitePlans(): ReactElement {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Layers from 'lucide-react-native/icons/layers';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -15,11 +14,8 @@ import {
   getClassificationArticleId,
   getStatePlanArticleId,
 } from '../../../domain/reference';
+import { openArticle } from '../../../hooks/navigation';
 import { formatIssuer } from '../../../domain/issuer';
-
-function openArticle(articleId: string): void {
-  router.navigate(`/article/${articleId}`);
-}
 
 export function ReferenceLinks({ citation }: { citation: Citation }): ReactElement {
   const { t } = useTranslation();

@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { FormSection } from '../../../components/form/FormSection';
 import { TextField } from '../../../components/form/TextField';
+import { isFinalContestStatus } from '../../../domain/countdown';
 import { CONTEST_SCOPES, CONTEST_STATUSES, MAX_LENGTHS } from '../../../domain/model';
 import type { CitationFormProps } from './citationFormTypes';
 
 export function ResponseSection({ form: { control } }: CitationFormProps): ReactElement {
   const { t } = useTranslation();
   const status = useWatch({ control, name: 'contestStatus' });
-  const stopsReminders = status === 'filed' || status === 'not_contesting';
+  const stopsReminders = isFinalContestStatus(status);
   return (
     <FormSection title={t('citations.editor.responseSection')}>
       <TextField

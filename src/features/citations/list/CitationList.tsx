@@ -9,8 +9,9 @@ import { ReminderNotices } from '../../../components/ReminderNotices';
 import { useContentPadding } from '../../../components/Screen';
 import { findContestSentDate } from '../../../domain/caseEvents';
 import { createCitationSearch, sortCitations } from '../../../domain/citationList';
-import type { CitationRecord, Site } from '../../../domain/model';
+import type { CitationRecord } from '../../../domain/model';
 import { getSite, type Records } from '../../../domain/records';
+import { listUsedSites } from '../../../domain/sites';
 import { useToday } from '../../../hooks/useAppState';
 import { spacing } from '../../../theme/tokens';
 import { useCitationDeletion } from '../useCitationDeletion';
@@ -25,11 +26,6 @@ interface CitationListProps {
   query: string | null;
   siteId: string | null;
   onShowAll: () => void;
-}
-
-function listUsedSites({ sites, citationRecords }: Records): Site[] {
-  const usedIds = new Set([...citationRecords.values()].map(({ citation }) => citation.siteId));
-  return sites.filter(({ id }) => usedIds.has(id));
 }
 
 function getItemKey({ citation }: CitationRecord): string {
